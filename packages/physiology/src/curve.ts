@@ -1,0 +1,21 @@
+import { averageBy } from './arrays';
+import { groupSamples, type SampleGroup } from './samples';
+import type { CurvePoint, TestSteps } from './types';
+
+/** The included steps, averaged per intensity and sorted by effort. */
+export function buildCurve(test: TestSteps): CurvePoint[] {
+  return groupSamples(test).map(averageSamples);
+}
+
+function averageSamples(samples: SampleGroup): CurvePoint {
+  const [{ effort, intensity }] = samples;
+  const heartRates = samples
+    .map((sample) => sample.heartRate)
+    .filter((heartRate) => heartRate !== null);
+  return {
+    effort,
+    intensity,
+    lactate: averageBy(samples, (sample) => sample.lactate),
+    heartRate: heartRates.length > 0 ? averageBy(heartRates, (heartRate) => heartRate) : null,
+  };
+}
