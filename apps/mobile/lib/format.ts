@@ -27,6 +27,11 @@ export function formatValue(quantity: Quantity, value: number): string {
   return FORMATTERS[quantity.notation](value);
 }
 
+/** The text of a field that holds `value`, or is empty for null. */
+export function formatOptionalValue(quantity: Quantity, value: number | null): string {
+  return value === null ? '' : formatValue(quantity, value);
+}
+
 /** "214 W", "2.4 mmol/L" or "4:30 /km". */
 export function formatQuantity(quantity: Quantity, value: number): string {
   return `${formatValue(quantity, value)} ${quantity.unitLabel}`;

@@ -1,0 +1,43 @@
+import { router } from 'expo-router';
+import type { ThresholdKind } from '@/db/schemas';
+
+// `navigate` does nothing when its target is already on top, so a double tap opens one screen.
+
+export function openTestList(): void {
+  router.dismissTo('/');
+}
+
+export function goBack(): void {
+  if (router.canGoBack()) router.back();
+  else openTestList();
+}
+
+export function openNewTest(): void {
+  router.navigate('/tests/new');
+}
+
+/** Opens Step entry for a draft, and Test result for a complete test. */
+export function openTest(testId: string): void {
+  router.navigate({ pathname: '/tests/[testId]', params: { testId } });
+}
+
+/** Closes a screen that edits a test, also when a link opened that screen directly. */
+export function returnToTest(testId: string): void {
+  router.dismissTo({ pathname: '/tests/[testId]', params: { testId } });
+}
+
+export function openTestDetails(testId: string, focus?: 'restingLactate'): void {
+  router.navigate({ pathname: '/tests/[testId]/details', params: { testId, focus } });
+}
+
+/** A null `stepId` adds a step. */
+export function openStepEditor(testId: string, stepId: string | null): void {
+  router.navigate({
+    pathname: '/tests/[testId]/step',
+    params: { testId, stepId: stepId ?? undefined },
+  });
+}
+
+export function openOverride(testId: string, kind: ThresholdKind): void {
+  router.navigate({ pathname: '/tests/[testId]/override', params: { testId, kind } });
+}

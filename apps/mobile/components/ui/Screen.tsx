@@ -1,0 +1,44 @@
+import { BottomTabBarHeightContext } from 'expo-router/js-tabs';
+import { use, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { sizes, space } from '@/theme';
+import { ScreenFooter } from './ScreenFooter';
+import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
+
+interface ScreenProps extends ScreenHeaderProps {
+  /** Pass false when `children` scroll by themselves, as a list does. */
+  scrolls?: boolean;
+  /** Docked at the bottom. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+/** The frame of every screen. The root layout handles the top inset and the system keyboard. */
+export function Screen({ scrolls = true, footer, children, ...header }: ScreenProps) {
+  const insets = useSafeAreaInsets();
+  const hasTabBar = use(BottomTabBarHeightContext) !== undefined;
+  return (
+    <View style={[styles.screen, !hasTabBar && { paddingBottom: insets.bottom }]}>
+      <ScreenHeader {...header} />
+      {scrolls ? (
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[styles.content, styles.scrollingContent]}
+        >
+          {children}
+        </ScrollView>
+      ) : (
+        <View style={[styles.content, styles.fixedContent]}>{children}</View>
+      )}
+      {footer ? <ScreenFooter>{footer}</ScreenFooter> : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, width: '100%', maxWidth: sizes.maxContentWidth, alignSelf: 'center' },
+  content: { gap: sizes.gutter, paddingHorizontal: sizes.screenPadding, paddingTop: space.xs },
+  scrollingContent: { flexGrow: 1, paddingBottom: space.md },
+  fixedContent: { flex: 1 },
+});

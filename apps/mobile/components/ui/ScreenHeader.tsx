@@ -1,0 +1,56 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { maxFontScales, sizes, space } from '@/theme';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+
+export interface ScreenHeaderProps {
+  title: string;
+  subtitle?: string;
+  /** Gives a stacked screen its back button and compact title. */
+  onBack?: () => void;
+  headerAction?: ReactNode;
+}
+
+export function ScreenHeader({ title, subtitle, onBack, headerAction }: ScreenHeaderProps) {
+  return (
+    <View style={styles.header}>
+      {onBack && (
+        <IconButton icon="chevron-back" label="Back" onPress={onBack} style={styles.back} />
+      )}
+      <View style={styles.titles}>
+        <Text
+          role="heading"
+          variant={onBack ? 'section' : 'title'}
+          maxFontSizeMultiplier={maxFontScales.display}
+        >
+          {title}
+        </Text>
+        {subtitle !== undefined && (
+          <Text
+            variant="small"
+            color="muted"
+            numberOfLines={2}
+            maxFontSizeMultiplier={maxFontScales.display}
+          >
+            {subtitle}
+          </Text>
+        )}
+      </View>
+      {headerAction}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: sizes.screenPadding,
+    paddingTop: sizes.gutter,
+    paddingBottom: space.sm,
+  },
+  back: { marginLeft: -space.md, marginRight: -space.sm },
+  titles: { flex: 1, justifyContent: 'center', minHeight: sizes.control },
+});

@@ -1,0 +1,54 @@
+import { useRef, useState } from 'react';
+import type { TextInput } from 'react-native';
+import type { FormResult } from '@/lib/form';
+
+/**
+ * Binds text fields to `parseForm`. A field's error shows once the field has lost focus or the
+ * form was submitted, and hides again while the field is being corrected.
+ */
+export function useForm<Texts extends Record<keyof Texts, string>, Value>(
+  initialTexts: Texts,
+  parseForm: (texts: Texts) => FormResult<Value, keyof Texts>,
+) {
+  const [texts, setTexts] = useState(initialTexts);
+  const [checkedNames, setCheckedNames] = useState<readonly (keyof Texts)[]>([]);
+  const inputs = useRef(new Map<keyof Texts, TextInput | null>());
+  const result = parseForm(texts);
+  const errors = 'errors' in result ? result.errors : undefined;
+
+  function updateTexts(changes: Partial<Texts>) {
+    setTexts((current) => ({ ...current, ...changes }));
+    setCheckedNames((names) => names.filter((name) => !(name in changes)));
+  }
+
+  function getError(name: keyof Texts) {
+    return checkedNames.includes(name) ? errors?.[name] : undefined;
+  }
+
+  function bindField(name: keyof Texts) {
+    return {
+      ref: (input: TextInput | null) => {
+        inputs.current.set(name, input);
+      },
+      value: texts[name],
+      error: getError(name),
+      onChangeText: (text: string) => updateTexts({ [name]: text } as Partial<Texts>),
+      onBlur: () => {
+        if (texts[name] !== '') setCheckedNames((names) => [...names, name]);
+      },
+    };
+  }
+
+  /** Calls `onValid` with the parsed value, or shows every error and focuses the first. */
+  function submitForm(onValid: (value: Value) => void) {
+    if ('value' in result) {
+      onValid(result.value);
+      return;
+    }
+    const invalidNames = Object.keys(result.errors) as (keyof Texts)[];
+    setCheckedNames(invalidNames);
+    if (invalidNames[0] !== undefined) inputs.current.get(invalidNames[0])?.focus();
+  }
+
+  return { texts, errors, updateTexts, getError, bindField, submitForm };
+}
