@@ -1,0 +1,35 @@
+import {
+  THRESHOLD_KINDS,
+  type StepTest,
+  type TestResults,
+  type ThresholdResult,
+} from '@/db/schemas';
+import { formatIntensity, formatWattsPerKg } from './format';
+
+/** A result that has an intensity, detected or manual. */
+export type FoundThreshold = ThresholdResult & { intensity: number };
+
+export function isFound(result: ThresholdResult | undefined): result is FoundThreshold {
+  return result !== undefined && result.intensity !== null;
+}
+
+export function listFoundThresholds(results: TestResults): FoundThreshold[] {
+  return THRESHOLD_KINDS.map((kind) => results[kind]).filter(isFound);
+}
+
+/** "LT1 210 W · LT2 265 W". */
+export function summarizeThresholds(test: Pick<StepTest, 'unit'>, results: TestResults): string {
+  return THRESHOLD_KINDS.map((kind) => {
+    const result = results[kind];
+    if (!isFound(result)) return `${kind} not found`;
+    const summary = `${kind} ${formatIntensity(test.unit, result.intensity)}`;
+    return result.manual ? `${summary} (manual)` : summary;
+  }).join(' · ');
+}
+
+/** `intensity` as km/h or W/kg, or null when `test` calls for neither. */
+export function formatAlternateIntensity(test: StepTest, intensity: number): string | null {
+  if (test.enteredInKmh) return formatIntensity('kmh', intensity);
+  if (test.unit !== 'watts' || test.massKg === null) return null;
+  return formatWattsPerKg(intensity, test.massKg);
+}

@@ -1,0 +1,65 @@
+import {
+  buildZones,
+  findPeakHeartRate,
+  type Zone,
+  type ZoneFailure,
+  type ZoneSystem,
+} from '@millimole/physiology';
+import type { StepTest, TestResults } from '@/db/schemas';
+import { isFound, listFoundThresholds } from '../thresholds';
+import { listHeartRateNotes } from './heartRateNotes';
+import { ZONE_CATALOG, type ZoneDescription } from './zoneCatalog';
+import { formatHeartRateRange, formatIntensityRange, type HeartRateSpan } from './zoneRanges';
+
+export interface ZoneRow extends ZoneDescription {
+  zone: Zone;
+  /** One-based, from the easiest zone. */
+  number: number;
+  /** Null for an empty zone, whose `purpose` then gives the reason. */
+  intensityRange: string | null;
+  /** Only for a test entered in km/h. */
+  speedRange: string | null;
+  heartRateRange: HeartRateSpan[];
+}
+
+export interface ZoneTable {
+  rows: ZoneRow[];
+  /** Footnotes on starred or missing heart rates. */
+  notes: string[];
+}
+
+const EMPTY_ZONE_REASON = 'LT1 is too close to LT2 to leave room';
+
+/** The zones of a complete test as the Zones screen and the report show them. */
+export function buildZoneTable(
+  system: ZoneSystem,
+  test: StepTest,
+  results: TestResults,
+): ZoneTable | ZoneFailure {
+  const zones = buildZones(system, {
+    unit: test.unit,
+    lt1: isFound(results.LT1) ? results.LT1 : null,
+    lt2: isFound(results.LT2) ? results.LT2 : null,
+  });
+  if ('error' in zones) return zones;
+
+  // When no step has a heart rate, the highest known one is one typed with an override.
+  const peakHeartRate =
+    findPeakHeartRate(test) ??
+    Math.max(...listFoundThresholds(results).map((threshold) => threshold.heartRate ?? 0));
+
+  const rows = zones.map((zone, index): ZoneRow => {
+    const intensityRange = formatIntensityRange(test.unit, zone);
+    const isEmpty = intensityRange === null;
+    return {
+      ...ZONE_CATALOG[zone.label],
+      ...(isEmpty && { purpose: EMPTY_ZONE_REASON }),
+      zone,
+      number: index + 1,
+      intensityRange,
+      speedRange: test.enteredInKmh && !isEmpty ? formatIntensityRange('kmh', zone) : null,
+      heartRateRange: formatHeartRateRange(zone, peakHeartRate),
+    };
+  });
+  return { rows, notes: listHeartRateNotes(test, results, rows, peakHeartRate) };
+}
