@@ -83,6 +83,7 @@ export const stepTestSchema = v.pipe(
   }),
   v.check((test) => ENTRY_UNITS_BY_SPORT[test.sport].includes(test.unit)),
   v.check((test) => ENTRY_UNITS_BY_SPORT[test.sport].includes(getEntryUnit(test))),
+  v.check((test) => test.steps.every((step) => step.testId === test.id)),
   v.check((test) => test.steps.every((step) => isInRange(INTENSITIES[test.unit], step.intensity))),
   v.check(
     (test) =>
@@ -93,20 +94,24 @@ export const stepTestSchema = v.pipe(
   ),
 );
 
-export const thresholdResultSchema = v.object({
-  testId: idSchema,
-  kind: v.picklist(THRESHOLD_KINDS),
-  /** Null exactly when `error` is set. */
-  intensity: v.nullable(v.number()),
-  heartRate: v.nullable(v.number()),
-  /** Also null for a manual intensity outside the tested range. */
-  lactate: v.nullable(v.number()),
-  method: v.picklist([...LT1_METHODS, ...LT2_METHODS, 'manual']),
-  manual: v.boolean(),
-  /** Typed with an override. It is the `heartRate` wherever the steps give none. */
-  manualHeartRate: heartRateSchema,
-  error: v.nullable(v.string()),
-});
+export const thresholdResultSchema = v.pipe(
+  v.object({
+    testId: idSchema,
+    kind: v.picklist(THRESHOLD_KINDS),
+    /** Null exactly when `error` is set. */
+    intensity: v.nullable(v.number()),
+    heartRate: v.nullable(v.number()),
+    /** Also null for a manual intensity outside the tested range. */
+    lactate: v.nullable(v.number()),
+    method: v.picklist([...LT1_METHODS, ...LT2_METHODS, 'manual']),
+    manual: v.boolean(),
+    /** Typed with an override. It is the `heartRate` wherever the steps give none. */
+    manualHeartRate: heartRateSchema,
+    error: v.nullable(v.string()),
+  }),
+  v.check((result) => (result.intensity === null) === (result.error !== null)),
+  v.check((result) => result.manual === (result.method === 'manual')),
+);
 
 /** The unsaved text of the step editor. A test has at most one draft per `stepId`. */
 export const stepDraftSchema = v.object({
@@ -115,6 +120,12 @@ export const stepDraftSchema = v.object({
   stepId: v.nullable(idSchema),
   texts: v.object({ intensity: v.string(), heartRate: v.string(), lactate: v.string() }),
   activeField: v.picklist(['intensity', 'heartRate', 'lactate']),
+});
+
+export const storedStepDraftSchema = v.object({
+  ...stepDraftSchema.entries,
+  /** The test's last step when the draft was written. See `db/stepDrafts.ts`. */
+  lastStepId: v.nullable(idSchema),
 });
 
 export const settingsSchema = v.object({
@@ -133,7 +144,17 @@ export type Step = v.InferOutput<typeof stepSchema>;
 export type StepTest = v.InferOutput<typeof stepTestSchema>;
 export type ThresholdResult = v.InferOutput<typeof thresholdResultSchema>;
 export type StepDraft = v.InferOutput<typeof stepDraftSchema>;
+export type StoredStepDraft = v.InferOutput<typeof storedStepDraftSchema>;
 export type Settings = v.InferOutput<typeof settingsSchema>;
+
+export const DEFAULT_SETTINGS: Settings = {
+  activeAthleteId: null,
+  defaultLt1Method: 'baselinePlus05',
+  defaultLt2Method: 'modDmax',
+  zoneSystem: 'three',
+  referenceTestIds: {},
+  zoneSports: {},
+};
 
 /** The records that are stored per athlete. `tests` is in the order of entry. */
 export interface AthleteRecords {
