@@ -1,0 +1,5 @@
+import { TestsScreen } from '@/components/tests/TestsScreen';
+
+export default function TestsRoute() {
+  return <TestsScreen />;
+}

@@ -1,0 +1,5 @@
+import { Onboarding } from '@/components/athletes/Onboarding';
+
+export default function OnboardingRoute() {
+  return <Onboarding />;
+}

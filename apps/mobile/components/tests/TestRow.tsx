@@ -1,0 +1,61 @@
+import { StyleSheet, View, type AccessibilityProps } from 'react-native';
+import { openTest } from '@/components/shell/navigation';
+import { Badge } from '@/components/ui/Badge';
+import { Card } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import type { StepTest } from '@/db/schemas';
+import { formatCount } from '@/lib/format';
+import { SPORT_LABELS } from '@/lib/labels';
+import { summarizeThresholds } from '@/lib/thresholds';
+import { useLog } from '@/state/LogProvider';
+import { selectTestResults } from '@/state/selectors';
+import { space } from '@/theme';
+
+interface TestRowProps extends AccessibilityProps {
+  test: StepTest;
+  /** A third line. */
+  detail?: string;
+}
+
+/** A test's date, sport and thresholds. A tap opens the test. */
+export function TestRow({ test, detail, ...accessibilityProps }: TestRowProps) {
+  const isDraft = test.status === 'draft';
+  const summary = useLog((state) =>
+    isDraft
+      ? `${formatCount(test.steps.length, 'step')} so far`
+      : summarizeThresholds(test, selectTestResults(state, test.id)),
+  );
+  return (
+    <Touchable onPress={() => openTest(test.id)} {...accessibilityProps}>
+      <Card style={styles.card}>
+        <View style={styles.text}>
+          <View style={styles.titleLine}>
+            <Text variant="strong">{test.date}</Text>
+            <Text color="muted">{SPORT_LABELS[test.sport]}</Text>
+            {isDraft && <Badge label="draft" color="warning" />}
+          </View>
+          <Text color={isDraft ? 'muted' : 'text'}>{summary}</Text>
+          {detail !== undefined && (
+            <Text variant="small" color="muted">
+              {detail}
+            </Text>
+          )}
+        </View>
+        <Icon name="chevron-forward" size={16} color="muted" />
+      </Card>
+    </Touchable>
+  );
+}
+
+export function TestRowSeparator() {
+  return <View style={styles.separator} />;
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center', gap: space.xs, paddingLeft: space.md },
+  text: { flex: 1, gap: 2 },
+  titleLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
+  separator: { height: space.sm },
+});
