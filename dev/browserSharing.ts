@@ -1,5 +1,8 @@
 import type { Sharing } from '@/lib/sharing';
 
+/** A real `shareFile` stays pending while its sheet is open, which outlasts a double tap. */
+const SHEET_DURATION_MS = 500;
+
 const objectUrls = new Set<string>();
 
 /** Downloads the file, because expo-sharing can share only URLs in a browser. */
@@ -10,6 +13,7 @@ export const browserSharing: Sharing = {
     link.download = name;
     objectUrls.add(link.href);
     link.click();
+    await new Promise((resolve) => setTimeout(resolve, SHEET_DURATION_MS));
   },
 
   async removeSharedFiles() {

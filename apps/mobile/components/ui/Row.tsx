@@ -58,11 +58,25 @@ export function RadioRow({ checked, color = 'accent', onPress, style, ...text }:
 interface ActionRowProps extends RowProps {
   icon: IconName;
   color?: ColorName;
+  /** Replaces the row's text as its accessible name. `detail` is then read as a hint. */
+  'aria-label'?: string;
 }
 
-export function ActionRow({ icon, color, onPress, style, ...text }: ActionRowProps) {
+export function ActionRow({
+  icon,
+  color,
+  'aria-label': ariaLabel,
+  onPress,
+  style,
+  ...text
+}: ActionRowProps) {
   return (
-    <Touchable onPress={onPress} style={[styles.row, style]}>
+    <Touchable
+      aria-label={ariaLabel}
+      accessibilityHint={ariaLabel === undefined ? undefined : text.detail}
+      onPress={onPress}
+      style={[styles.row, style]}
+    >
       <Icon name={icon} size={22} color={color ?? 'muted'} />
       <RowText titleColor={color} {...text} />
       <Icon name="chevron-forward" size={16} color="muted" />
