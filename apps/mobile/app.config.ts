@@ -1,16 +1,7 @@
-import type { ExpoConfig } from 'expo/config';
+import type { ConfigContext, ExpoConfig } from 'expo/config';
 import { version } from './package.json';
 
-const config: ExpoConfig = {
-  name: 'Millimole',
-  slug: 'millimole',
-  scheme: 'millimole',
-  version,
-  platforms: ['ios', 'android'],
-  orientation: 'portrait',
-  userInterfaceStyle: 'dark',
-  plugins: [['expo-router', { sitemap: false }]],
-  experiments: { typedRoutes: true, reactCompiler: true },
-};
-
-export default config;
+/** `config` is app.json. The values are JSON because dev/app.config.ts cannot import TypeScript. */
+export default function createConfig({ config }: ConfigContext): Partial<ExpoConfig> {
+  return { ...config, version };
+}
