@@ -11,7 +11,7 @@ import { deriveResults } from '@/state/results';
 
 export type StepFields = Pick<Step, 'intensity' | 'lactate'> & Partial<Step>;
 export type TestFields = Partial<Omit<StepTest, 'steps'>> & { steps?: readonly StepFields[] };
-type RecordFields = Partial<Omit<AllRecords, 'settings'>> & { settings?: Partial<Settings> };
+export type RecordFields = Partial<Omit<AllRecords, 'settings'>> & { settings?: Partial<Settings> };
 
 const TIMESTAMP = '2024-05-12T10:00:00.000Z';
 
