@@ -17,3 +17,7 @@ export function isIsoDate(text: string): boolean {
   const time = Date.parse(text);
   return !Number.isNaN(time) && new Date(time).toISOString().slice(0, 10) === text;
 }
+
+export function formatReferenceHeader(isoDate: string): string {
+  return moment(parseIsoDate(isoDate)).format(`[Based on test of] ${ISO_DATE_FORMAT}`);
+}

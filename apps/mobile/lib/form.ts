@@ -17,3 +17,7 @@ export function combineFields<Value extends object>(fields: {
   }
   return Object.keys(errors).length > 0 ? { errors } : { value: value as Value };
 }
+
+export function getValueOrNull<Value>(result: ParseResult<Value>): Value | null {
+  return 'value' in result ? result.value : null;
+}

@@ -7,6 +7,10 @@ export function roundDecimal(value: number, decimalCount = 0): number {
   return round(round(value, 9), decimalCount);
 }
 
+function formatInteger(value: number): string {
+  return String(roundDecimal(value));
+}
+
 export function formatTenths(value: number): string {
   return roundDecimal(value, 1).toFixed(1);
 }
@@ -17,7 +21,8 @@ function formatPace(seconds: number): string {
 }
 
 const FORMATTERS: Record<Quantity['notation'], (value: number) => string> = {
-  integer: (value) => String(roundDecimal(value)),
+  integer: formatInteger,
+  seconds: formatInteger,
   tenths: formatTenths,
   pace: formatPace,
 };
@@ -70,6 +75,6 @@ export function formatCount(count: number, singularNoun: string): string {
 }
 
 /** Joins the present `parts` with a middle dot. */
-export function joinDetails(parts: readonly (string | null | false)[]): string {
+export function joinDetails(parts: readonly (string | null | undefined | false)[]): string {
   return parts.filter(Boolean).join(' · ');
 }

@@ -1,4 +1,6 @@
 import type { ThresholdMethod, ZoneSystem } from '@millimole/physiology';
+import type { StepTest } from '@/db/schemas';
+import { joinDetails } from './format';
 import type { EntryUnit, Sport } from './units';
 
 export const SPORT_LABELS: Record<Sport, string> = {
@@ -29,3 +31,8 @@ export const ZONE_SYSTEM_LABELS: Record<ZoneSystem, string> = {
   seven: '7-zone',
   eight: '8-zone',
 };
+
+/** "Cycling · 2024-05-12 · 4 min steps". */
+export function describeTest({ sport, date, stepMinutes }: StepTest): string {
+  return joinDetails([SPORT_LABELS[sport], date, `${stepMinutes}\u00a0min\u00a0steps`]);
+}

@@ -5,7 +5,7 @@ import { toEntryValue, type EntryUnit } from './units';
 export interface Quantity {
   name: string;
   unitLabel: string;
-  notation: 'integer' | 'tenths' | 'pace';
+  notation: 'integer' | 'tenths' | 'pace' | 'seconds';
   /** Inclusive. */
   min: number;
   /** Inclusive. */
@@ -82,12 +82,12 @@ export const INTENSITIES: Record<EntryUnit, Quantity> = {
 
 /** An increment is above zero, and no larger than the whole range of its intensity. */
 function defineIncrement(intensity: Quantity, example: number): Quantity {
-  const hasTenths = intensity.notation === 'tenths';
+  const isPace = intensity.notation === 'pace';
   return {
     name: 'Increment',
-    unitLabel: intensity.notation === 'pace' ? 's' : intensity.unitLabel,
-    notation: hasTenths ? 'tenths' : 'integer',
-    min: hasTenths ? 0.1 : 1,
+    unitLabel: isPace ? 's' : intensity.unitLabel,
+    notation: isPace ? 'seconds' : intensity.notation,
+    min: intensity.notation === 'tenths' ? 0.1 : 1,
     max: intensity.max - intensity.min,
     example,
   };
@@ -103,8 +103,6 @@ export const INCREMENTS: Record<EntryUnit, Quantity> = {
 export const MAX_STEP_COUNT = 30;
 export const MAX_NAME_LENGTH = 40;
 export const MAX_NOTES_LENGTH = 2000;
-/** Longer text cannot be a number of any `Quantity`. */
-export const MAX_NUMBER_TEXT_LENGTH = 12;
 
 export function isInRange({ min, max }: Quantity, value: number): boolean {
   return value >= min && value <= max;

@@ -20,7 +20,7 @@ function formatExample(quantity: Quantity): string {
   return formatValue(quantity, quantity.example);
 }
 
-function describePaceNotation(quantity: Quantity): string {
+export function describePaceNotation(quantity: Quantity): string {
   const example = formatExample(quantity);
   return `Type ${example.replace(':', '')} for ${example}`;
 }
@@ -67,7 +67,18 @@ function parsePace(quantity: Quantity, text: string): ParseResult<number> {
   return { value: Number(minutes) * 60 + Number(seconds) };
 }
 
-const PARSERS = { integer: parseInteger, tenths: parseTenths, pace: parsePace };
+/** Plain digits are seconds. "0:15" and "0.15" are read as a pace is. */
+function parseSeconds(quantity: Quantity, text: string): ParseResult<number> {
+  const isPaceNotation = /^(\d?:|0\.)[0-5]\d$/.test(text);
+  return isPaceNotation ? parsePace(quantity, text) : parseInteger(quantity, text);
+}
+
+const PARSERS = {
+  integer: parseInteger,
+  tenths: parseTenths,
+  pace: parsePace,
+  seconds: parseSeconds,
+};
 
 function describeRangeError(quantity: Quantity): string {
   const rule = `${quantity.name} must be ${formatRange(quantity)}.`;
@@ -99,4 +110,18 @@ export function parseOptionalQuantity(
   typedText: string,
 ): ParseResult<number | null> {
   return typedText.trim() === '' ? { value: null } : parseQuantity(quantity, typedText);
+}
+
+/** Every prefix of a valid text becomes valid with one of these. */
+const COMPLETIONS = ['0', '00', '000', '9', '50'];
+
+/** Returns true when more digits can still turn `text` into a valid value. */
+export function canBecomeValid(quantity: Quantity, text: string): boolean {
+  return COMPLETIONS.some((digits) => 'value' in parseQuantity(quantity, text + digits));
+}
+
+/** Shows how a valid `text` was read: "430" becomes "4:30". An invalid one stays as typed. */
+export function reformatText(quantity: Quantity, text: string): string {
+  const parsed = parseQuantity(quantity, text);
+  return 'value' in parsed ? formatValue(quantity, parsed.value) : text;
 }

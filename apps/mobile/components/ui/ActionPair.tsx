@@ -1,9 +1,6 @@
-import type { ComponentProps } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { sizes, space } from '@/theme';
-import { Button } from './Button';
-
-type Action = Pick<ComponentProps<typeof Button>, 'label' | 'onPress' | 'disabled'>;
+import { Button, type Action } from './Button';
 
 /** A screen's two docked actions, with the primary one wider and under the thumb. */
 export function ActionPair({ secondary, primary }: { secondary: Action; primary: Action }) {

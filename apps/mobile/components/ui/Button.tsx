@@ -5,14 +5,17 @@ import { Text } from './Text';
 
 type ButtonVariant = 'primary' | 'secondary' | 'outline' | 'danger';
 
-interface ButtonProps {
+export interface Action {
   label: string;
   onPress: () => void;
-  variant?: ButtonVariant;
   icon?: IconName;
   disabled?: boolean;
   /** The accessible name, where `label` alone is ambiguous. */
   'aria-label'?: string;
+}
+
+interface ButtonProps extends Action {
+  variant?: ButtonVariant;
   style?: StyleProp<ViewStyle>;
 }
 

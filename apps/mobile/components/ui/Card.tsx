@@ -2,6 +2,9 @@ import { Children, Fragment, isValidElement, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { colors, radii, sizes, space } from '@/theme';
 
+/** A card's padding plus its border. */
+export const CARD_INSET = sizes.gutter + 1;
+
 export function Card({ style, ...props }: ViewProps) {
   return <View style={[styles.card, style]} {...props} />;
 }

@@ -1,25 +1,21 @@
 import { StyleSheet, View } from 'react-native';
 import { colors, radii, sizes, space } from '@/theme';
-import { Button } from './Button';
+import { ActionGroup } from './ActionGroup';
+import type { Action } from './Button';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { TONES, type Tone } from './tones';
 import { useAnnouncement } from './useAnnouncement';
 
-export interface NoticeAction {
-  label: string;
-  onPress: () => void;
-}
-
 interface NoticeProps {
   tone: Tone;
   title: string;
   message?: string;
-  actions?: readonly NoticeAction[];
+  actions?: readonly Action[];
 }
 
 /** Without a `message`, a notice is one row with its action beside the title. */
-export function Notice({ tone, title, message, actions = [] }: NoticeProps) {
+export function Notice({ tone, title, message, actions }: NoticeProps) {
   const { icon, color, fill } = TONES[tone];
   const isInline = message === undefined;
   useAnnouncement(title);
@@ -35,13 +31,7 @@ export function Notice({ tone, title, message, actions = [] }: NoticeProps) {
           {!isInline && <Text variant="small">{message}</Text>}
         </View>
       </View>
-      {actions.length > 0 && (
-        <View style={styles.actions}>
-          {actions.map((action) => (
-            <Button key={action.label} variant="outline" style={styles.action} {...action} />
-          ))}
-        </View>
-      )}
+      {actions && <ActionGroup actions={actions} />}
     </View>
   );
 }
@@ -56,6 +46,4 @@ const styles = StyleSheet.create({
   },
   content: { flexDirection: 'row', gap: space.sm },
   text: { flex: 1, gap: 2 },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-  action: { flexGrow: 1, maxWidth: '100%', minHeight: sizes.minTarget },
 });

@@ -23,6 +23,7 @@ export function Screen({ scrolls = true, footer, children, ...header }: ScreenPr
       <ScreenHeader {...header} />
       {scrolls ? (
         <ScrollView
+          alwaysBounceVertical={false}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[styles.content, styles.scrollingContent]}
         >

@@ -26,7 +26,9 @@ export function Segments<Value extends string>({
           key={option}
           role="radio"
           aria-checked={option === value}
-          onPress={() => onChange(option)}
+          onPress={() => {
+            if (option !== value) onChange(option);
+          }}
           style={[styles.segment, option === value && styles.activeSegment]}
         >
           <Text

@@ -1,3 +1,4 @@
+import isEqual from 'lodash/isEqual';
 import { useRef, useState } from 'react';
 import type { TextInput } from 'react-native';
 import type { FormResult } from '@/lib/form';
@@ -12,6 +13,7 @@ export function useForm<Texts extends Record<keyof Texts, string>, Value>(
 ) {
   const [texts, setTexts] = useState(initialTexts);
   const [checkedNames, setCheckedNames] = useState<readonly (keyof Texts)[]>([]);
+  const [isSubmitted, setIsSubmitted] = useState(false);
   const inputs = useRef(new Map<keyof Texts, TextInput | null>());
   const result = parseForm(texts);
   const errors = 'errors' in result ? result.errors : undefined;
@@ -42,6 +44,7 @@ export function useForm<Texts extends Record<keyof Texts, string>, Value>(
   /** Calls `onValid` with the parsed value, or shows every error and focuses the first. */
   function submitForm(onValid: (value: Value) => void) {
     if ('value' in result) {
+      setIsSubmitted(true);
       onValid(result.value);
       return;
     }
@@ -50,5 +53,6 @@ export function useForm<Texts extends Record<keyof Texts, string>, Value>(
     if (invalidNames[0] !== undefined) inputs.current.get(invalidNames[0])?.focus();
   }
 
-  return { texts, errors, updateTexts, getError, bindField, submitForm };
+  const hasUnsavedChanges = !isSubmitted && !isEqual(texts, initialTexts);
+  return { texts, errors, hasUnsavedChanges, updateTexts, getError, bindField, submitForm };
 }

@@ -16,10 +16,12 @@ export interface Axis {
   ticks: Tick[];
 }
 
-const TICK_STEPS = {
-  integer: [1, 2, 5, 10, 20, 25, 50, 100, 200, 250, 500, 1000],
-  tenths: [0.5, 1, 2, 5, 10],
-  pace: [1, 2, 5, 10, 15, 20, 30, 60, 120],
+const PACE_TICK_STEPS = [1, 2, 5, 10, 15, 20, 30, 60, 120];
+const TICK_STEPS: Record<EntryUnit, number[]> = {
+  watts: [1, 2, 5, 10, 20, 25, 50, 100, 200, 250, 500, 1000],
+  kmh: [0.5, 1, 2, 5, 10],
+  secPerKm: PACE_TICK_STEPS,
+  secPer100m: PACE_TICK_STEPS,
 };
 const LACTATE_TICK_STEPS = [1, 2, 4, 5, 10, 20, 50];
 const HEART_RATE_TICK_STEPS = [2, 5, 10, 15, 20, 25, 30, 40, 50, 100, 250];
@@ -86,7 +88,7 @@ export function buildIntensityAxis(
   const listValues = (step: number) =>
     listMultiples(step, Math.max(0, Math.min(...ends)), Math.max(...ends));
   const values = listValues(
-    chooseStep(TICK_STEPS[quantity.notation], (step) => listValues(step).length <= maxTickCount),
+    chooseStep(TICK_STEPS[entryUnit], (step) => listValues(step).length <= maxTickCount),
   );
 
   // Equal pace intervals crowd at the slow end, so ticks are thinned from the hardest down.

@@ -29,7 +29,7 @@ export interface LactateChartData {
   /** The step being typed. Until it has a `lactate`, it only extends the intensity axis. */
   pendingStep?: { intensity: number; lactate: number | null };
   showsHeartRate?: boolean;
-  thresholds?: readonly FoundThreshold[];
+  thresholds?: readonly Pick<FoundThreshold, 'kind' | 'intensity' | 'manual'>[];
   geometries?: readonly { kind: ThresholdKind; geometry: MethodGeometry }[];
   bands?: readonly { color: string; lowIntensity: number | null; highIntensity: number | null }[];
 }

@@ -1,0 +1,59 @@
+import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import type { KeypadEvent } from '@/lib/keypad/keypadState';
+import { colors, radii, sizes, space } from '@/theme';
+
+const BACKSPACE = 'Backspace';
+
+const KEY_ROWS = [
+  ['1', '2', '3'],
+  ['4', '5', '6'],
+  ['7', '8', '9'],
+  ['.', '0', BACKSPACE],
+];
+
+/** A row's share of the window's height. */
+const ROW_HEIGHT_RATIO = 0.068;
+
+export function Keypad({ send }: { send: (event: KeypadEvent) => void }) {
+  const rowHeight = Math.round(useWindowDimensions().height * ROW_HEIGHT_RATIO);
+  return (
+    <View style={styles.keypad}>
+      {KEY_ROWS.map((keys) => (
+        <View key={keys.join()} style={[styles.row, { height: rowHeight }]}>
+          {keys.map((key) => (
+            <Pressable
+              key={key}
+              role="button"
+              aria-label={key === '.' ? 'Decimal point' : key}
+              onPress={() =>
+                send(key === BACKSPACE ? { type: 'backspace' } : { type: 'key', character: key })
+              }
+              style={({ pressed }) => [styles.key, pressed && styles.pressedKey]}
+            >
+              {key === BACKSPACE ? (
+                <Icon name="backspace-outline" size={28} />
+              ) : (
+                <Text variant="key">{key}</Text>
+              )}
+            </Pressable>
+          ))}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  keypad: { gap: space.sm },
+  row: { minHeight: sizes.minTarget, flexDirection: 'row', gap: space.sm },
+  key: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.control,
+    backgroundColor: colors.control,
+  },
+  pressedKey: { backgroundColor: colors.outline },
+});

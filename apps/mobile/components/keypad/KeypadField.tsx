@@ -1,0 +1,126 @@
+import { useEffect, useRef } from 'react';
+import { StyleSheet, TextInput, View } from 'react-native';
+import { Text } from '@/components/ui/Text';
+import type { FieldName } from '@/lib/keypad/fields';
+import type { KeypadEvent } from '@/lib/keypad/keypadState';
+import { colors, maxFontScales, radii, space, textVariants } from '@/theme';
+
+const FIELD_LABELS: Record<FieldName, string> = {
+  intensity: 'Intensity',
+  heartRate: 'Heart rate',
+  lactate: 'Lactate',
+};
+
+/** Longer text, such as "10:30", is set smaller to fit the tile. */
+const MAX_LARGE_TEXT_LENGTH = 4;
+
+interface KeypadFieldProps {
+  name: FieldName;
+  text: string;
+  caption: string;
+  error: string | undefined;
+  isEditable: boolean;
+  isActive: boolean;
+  isTextSelected: boolean;
+  /** The cursor arrived by itself, so a habitual Tab must not move it on. */
+  ignoresTab: boolean;
+  send: (event: KeypadEvent) => void;
+  onEnter: (() => void) | undefined;
+}
+
+/** A metric tile whose whole area is a text input that never opens the system keyboard. */
+export function KeypadField(props: KeypadFieldProps) {
+  const { name, text, caption, error, isEditable, isActive, isTextSelected, send } = props;
+  const input = useRef<TextInput>(null);
+
+  useEffect(() => {
+    if (isActive) input.current?.focus();
+  }, [isActive]);
+
+  return (
+    <View style={[styles.tile, isActive && styles.active, error !== undefined && styles.invalid]}>
+      <TextInput
+        ref={input}
+        aria-label={FIELD_LABELS[name]}
+        accessibilityHint={error ?? caption}
+        value={text}
+        readOnly={!isEditable}
+        selection={
+          isActive ? { start: isTextSelected ? 0 : text.length, end: text.length } : undefined
+        }
+        selectTextOnFocus={!isActive}
+        inputMode="none"
+        autoComplete="off"
+        autoCorrect={false}
+        allowFontScaling={false}
+        blurOnSubmit={false}
+        contextMenuHidden
+        selectionColor={colors.accent}
+        style={[
+          styles.input,
+          text.length > MAX_LARGE_TEXT_LENGTH && styles.longText,
+          !isEditable && styles.readOnlyText,
+        ]}
+        onFocus={() => {
+          if (isEditable && !isActive) send({ type: 'focus', field: name });
+        }}
+        onChangeText={(newText) => send({ type: 'text', field: name, text: newText })}
+        onKeyPress={(event) => {
+          if (event.nativeEvent.key !== 'Tab' || !props.ignoresTab) return;
+          event.preventDefault();
+          send({ type: 'next' });
+        }}
+        onSubmitEditing={props.onEnter}
+      />
+      <View aria-hidden style={styles.captions}>
+        <Text
+          variant="label"
+          color={error ? 'error' : 'muted'}
+          allowFontScaling={false}
+          style={styles.label}
+        >
+          {FIELD_LABELS[name]}
+        </Text>
+        <Text variant="small" color="muted" maxFontSizeMultiplier={maxFontScales.display}>
+          {caption}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: {
+    flex: 1,
+    borderRadius: radii.card,
+    borderWidth: 2,
+    borderColor: colors.card,
+    backgroundColor: colors.card,
+  },
+  active: { borderColor: colors.accent },
+  invalid: { borderColor: colors.error, backgroundColor: colors.errorFill },
+  input: {
+    height: 82,
+    padding: 0,
+    paddingLeft: space.sm,
+    paddingBottom: 2,
+    color: colors.text,
+    fontFamily: textVariants.metric.fontFamily,
+    fontSize: textVariants.title.fontSize,
+    fontVariant: textVariants.metric.fontVariant,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  longText: { fontSize: textVariants.key.fontSize },
+  readOnlyText: { color: colors.muted },
+  captions: {
+    position: 'absolute',
+    top: space.sm,
+    bottom: space.sm - 2,
+    left: space.sm,
+    right: 0,
+    justifyContent: 'space-between',
+    pointerEvents: 'none',
+  },
+  label: { letterSpacing: 0.2 },
+});

@@ -1,0 +1,89 @@
+import { useKeepAwake } from 'expo-keep-awake';
+import { useState } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { LactateChartCard } from '@/components/charts/LactateChartCard';
+import { goBack, openStepEditor, openTestDetails } from '@/components/shell/navigation';
+import { ActionPair } from '@/components/ui/ActionPair';
+import { Button } from '@/components/ui/Button';
+import { Dialog } from '@/components/ui/Dialog';
+import { Screen } from '@/components/ui/Screen';
+import type { StepTest } from '@/db/schemas';
+import { describeTest } from '@/lib/labels';
+import { MAX_STEP_COUNT } from '@/lib/limits';
+import { listQuestionableSteps } from '@/lib/steps/stepMessages';
+import { StepEntryStatus } from './StepEntryStatus';
+import { StepTable } from './StepTable';
+import { useUnsavedStep } from './useUnsavedStep';
+
+/** The chart's share of the window's height. */
+const CHART_HEIGHT_RATIO = 0.19;
+
+interface StepEntryProps {
+  test: StepTest;
+  canFinish: boolean;
+  missingStepCount: number;
+  finishTest: () => void;
+}
+
+export function StepEntry({ test, canFinish, missingStepCount, finishTest }: StepEntryProps) {
+  // A step outlasts the phone's auto-lock, and a wet finger cannot unlock it.
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  const window = useWindowDimensions();
+  const unsavedStep = useUnsavedStep(test);
+  const [isConfirmingFinish, setIsConfirmingFinish] = useState(false);
+  const questionableSteps = listQuestionableSteps(test);
+  const firstStep =
+    test.steps.length === 0 && test.startIntensity !== null
+      ? { intensity: test.startIntensity, lactate: null }
+      : undefined;
+
+  return (
+    <Screen
+      title="Step test"
+      subtitle={describeTest(test)}
+      onBack={goBack}
+      headerAction={
+        <Button label="Details" variant="secondary" onPress={() => openTestDetails(test.id)} />
+      }
+      scrolls={false}
+      footer={
+        <>
+          <StepEntryStatus
+            test={test}
+            missingStepCount={missingStepCount}
+            questionableSteps={questionableSteps}
+            unsavedStep={unsavedStep}
+          />
+          <ActionPair
+            secondary={{
+              label: 'Finish',
+              disabled: !canFinish,
+              onPress: unsavedStep ? () => setIsConfirmingFinish(true) : finishTest,
+            }}
+            primary={{
+              label: 'Add step',
+              disabled: test.steps.length >= MAX_STEP_COUNT,
+              onPress: () => openStepEditor(test.id, null),
+            }}
+          />
+        </>
+      }
+    >
+      <LactateChartCard
+        height={Math.round(window.height * CHART_HEIGHT_RATIO)}
+        test={test}
+        pendingStep={firstStep}
+      />
+      <StepTable test={test} questionableSteps={questionableSteps} />
+      {isConfirmingFinish && unsavedStep && (
+        <Dialog
+          title={unsavedStep.description}
+          message="Finishing now discards what you typed there."
+          confirmLabel="Discard and finish"
+          onConfirm={finishTest}
+          onCancel={() => setIsConfirmingFinish(false)}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,67 @@
+import { randomUUID } from 'expo-crypto';
+import isEqual from 'lodash/isEqual';
+import { useEffect, useState } from 'react';
+import { returnToTest } from '@/components/shell/navigation';
+import type { Step, StepDraft, StepTest } from '@/db/schemas';
+import { combineFields } from '@/lib/form';
+import { FIELD_NAMES, parseFields, type FieldTexts } from '@/lib/keypad/fields';
+import {
+  createKeypadState,
+  reduceKeypad,
+  type KeypadEvent,
+  type KeypadState,
+} from '@/lib/keypad/keypadState';
+import { formatStepTexts, prefillNewStep } from '@/lib/steps/prefill';
+import { getEntryUnit } from '@/lib/units';
+import { useLog, useLogActions } from '@/state/LogProvider';
+import { selectStepDraft } from '@/state/selectors';
+
+function createEditorState(texts: FieldTexts, draft: StepDraft | undefined): KeypadState {
+  if (draft) return { ...createKeypadState(draft.texts, draft.activeField), isTextSelected: false };
+  if (texts.lactate !== '') return createKeypadState(texts, 'lactate');
+  return createKeypadState(texts, texts.intensity === '' ? 'intensity' : 'heartRate');
+}
+
+/** Edits `step`, or a new step when it is undefined, and stores the typing as a draft. */
+export function useStepEditor(test: StepTest, step: Step | undefined) {
+  const { saveStep, saveStepDraft, discardStepDraft } = useLogActions();
+  const testId = test.id;
+  const draftStepId = step?.id ?? null;
+  const config = { entryUnit: getEntryUnit(test), editableFields: FIELD_NAMES };
+
+  const [stepId] = useState(() => step?.id ?? randomUUID());
+  const [stepIndex] = useState(step?.index ?? test.steps.length);
+  const [initialTexts] = useState(() =>
+    step ? formatStepTexts(test, step) : prefillNewStep(test),
+  );
+  const draft = useLog((log) => selectStepDraft(log, testId, draftStepId));
+  const [state, setState] = useState(() => createEditorState(initialTexts, draft));
+  const { texts, activeField } = state;
+  const fields = parseFields(config.entryUnit, texts);
+
+  useEffect(() => {
+    if (isEqual(texts, initialTexts)) discardStepDraft(testId, draftStepId);
+    else saveStepDraft({ testId, stepId: draftStepId, texts, activeField });
+  }, [texts, activeField, initialTexts, testId, draftStepId, saveStepDraft, discardStepDraft]);
+
+  function send(event: KeypadEvent) {
+    setState((current) => reduceKeypad(config, current, event));
+  }
+
+  function submitStep() {
+    const result = combineFields(fields);
+    if ('errors' in result) {
+      send({ type: 'saveRefused' });
+      return;
+    }
+    saveStep(testId, { id: stepId, ...result.value });
+    returnToTest(testId);
+  }
+
+  function cancelEditing() {
+    discardStepDraft(testId, draftStepId);
+    returnToTest(testId);
+  }
+
+  return { stepIndex, config, state, fields, send, submitStep, cancelEditing };
+}

@@ -1,0 +1,94 @@
+import { StyleSheet, View } from 'react-native';
+import { useServices } from '@/components/shell/services';
+import { DiscardGuard } from '@/components/ui/DiscardGuard';
+import { Field, FieldGroup } from '@/components/ui/Field';
+import { FieldMessage } from '@/components/ui/FieldMessage';
+import type { useForm } from '@/components/ui/useForm';
+import type { TestDetails } from '@/db/schemas';
+import {
+  BODY_MASS,
+  INCREMENTS,
+  INTENSITIES,
+  LACTATE,
+  STEP_MINUTES,
+  type Quantity,
+} from '@/lib/limits';
+import { describePaceNotation } from '@/lib/parse';
+import type { TestFormTexts } from '@/lib/testForm';
+import { isPaceUnit } from '@/lib/units';
+import { sizes, space } from '@/theme';
+
+interface TestFieldsProps {
+  form: ReturnType<typeof useForm<TestFormTexts, TestDetails>>;
+  maxDate: string;
+  focusesRestingLactate?: boolean;
+}
+
+/** The fields that New test and Test details share. */
+export function TestFields({ form, maxDate, focusesRestingLactate }: TestFieldsProps) {
+  const { DatePicker } = useServices();
+  const { entryUnit, date } = form.texts;
+  const prefillHint = isPaceUnit(entryUnit)
+    ? `These prefill each step, so many seconds faster. ${describePaceNotation(INTENSITIES[entryUnit])}.`
+    : 'These two prefill each step.';
+
+  function bindNumberField(name: keyof TestFormTexts, { unitLabel }: Quantity) {
+    return {
+      ...form.bindField(name),
+      unitLabel,
+      inputMode: 'decimal' as const,
+      placeholder: name === 'stepMinutes' ? undefined : 'Optional',
+      style: styles.numberField,
+    };
+  }
+
+  return (
+    <View style={styles.fields}>
+      <FieldGroup label="Date" error={form.errors?.date}>
+        <DatePicker
+          label="Date"
+          value={date}
+          maxDate={maxDate}
+          onChange={(newDate) => form.updateTexts({ date: newDate })}
+        />
+      </FieldGroup>
+      <View style={styles.protocol}>
+        <View style={styles.row}>
+          <Field
+            label="Start intensity"
+            {...bindNumberField('startIntensity', INTENSITIES[entryUnit])}
+          />
+          <Field label="Increment" {...bindNumberField('increment', INCREMENTS[entryUnit])} />
+        </View>
+        <FieldMessage tone="info" text={prefillHint} />
+      </View>
+      <View style={styles.row}>
+        <Field label="Step duration" {...bindNumberField('stepMinutes', STEP_MINUTES)} />
+        <Field label="Body mass" {...bindNumberField('massKg', BODY_MASS)} />
+      </View>
+      <View style={styles.row}>
+        <Field
+          label="Resting lactate"
+          hint="If empty, the baseline is the lower of the first two steps."
+          autoFocus={focusesRestingLactate}
+          {...bindNumberField('restingLactate', LACTATE)}
+        />
+      </View>
+      <Field
+        label="Notes"
+        multiline
+        placeholder="Optional"
+        {...form.bindField('notes')}
+        error={form.errors?.notes}
+      />
+      <DiscardGuard hasUnsavedChanges={form.hasUnsavedChanges} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fields: { gap: space.md, marginTop: space.xs },
+  protocol: { gap: space.sm },
+  row: { flexDirection: 'row', gap: sizes.gutter },
+  numberField: { flex: 1 },
+});
