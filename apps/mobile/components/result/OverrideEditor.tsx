@@ -1,0 +1,94 @@
+import { useState } from 'react';
+import { KeypadChart } from '@/components/keypad/KeypadChart';
+import { KeypadPanel, type PanelMessage } from '@/components/keypad/KeypadPanel';
+import { returnToTest } from '@/components/shell/navigation';
+import { ActionPair } from '@/components/ui/ActionPair';
+import { DiscardGuard } from '@/components/ui/DiscardGuard';
+import { Screen } from '@/components/ui/Screen';
+import { Segments } from '@/components/ui/Segments';
+import { THRESHOLD_KINDS, type StepTest, type ThresholdKind } from '@/db/schemas';
+import { describeTest } from '@/lib/labels';
+import { useLog, useLogActions } from '@/state/LogProvider';
+import { selectTestResults } from '@/state/selectors';
+import { useOverrideForm } from './useOverrideForm';
+
+const OUTSIDE_TEST_MESSAGE: PanelMessage = {
+  tone: 'info',
+  text: 'Outside the tested range. Add a heart rate to keep heart-rate zones.',
+};
+
+interface OverrideEditorProps {
+  test: StepTest;
+  initialKind: ThresholdKind;
+}
+
+export function OverrideEditor({ test, initialKind }: OverrideEditorProps) {
+  const results = useLog((log) => selectTestResults(log, test.id));
+  const { setOverride } = useLogActions();
+  const [shownKind, setShownKind] = useState(initialKind);
+  const [isSaved, setIsSaved] = useState(false);
+  const lt1Form = useOverrideForm(test, results.LT1);
+  const lt2Form = useOverrideForm(test, results.LT2);
+  const forms = { LT1: lt1Form, LT2: lt2Form };
+  const form = forms[shownKind];
+  const changedKinds = THRESHOLD_KINDS.filter((kind) => forms[kind].isChanged);
+  const kindsToSave = changedKinds.length > 0 ? changedKinds : [shownKind];
+  const thresholds = THRESHOLD_KINDS.flatMap((kind) => {
+    const { intensity, isChanged } = forms[kind];
+    const manual = isChanged || results[kind]?.manual === true;
+    return intensity === null ? [] : { kind, intensity, manual };
+  });
+
+  function saveOverrides() {
+    const overrides = [];
+    for (const kind of kindsToSave) {
+      const { result, send } = forms[kind];
+      if ('errors' in result) {
+        setShownKind(kind);
+        send({ type: 'saveRefused' });
+        return;
+      }
+      overrides.push({ kind, value: result.value });
+    }
+    for (const { kind, value } of overrides) setOverride(test.id, kind, value);
+    setIsSaved(true);
+    returnToTest(test.id);
+  }
+
+  return (
+    <Screen
+      title="Manual override"
+      subtitle={describeTest(test)}
+      onBack={() => returnToTest(test.id)}
+      footer={
+        <ActionPair
+          secondary={{
+            label: 'Next',
+            disabled: form.config.editableFields.length === 1,
+            onPress: () => form.send({ type: 'next' }),
+          }}
+          primary={{ label: `Save ${kindsToSave.join(' and ')}`, onPress: saveOverrides }}
+        />
+      }
+    >
+      <Segments
+        label="Threshold"
+        options={THRESHOLD_KINDS}
+        optionLabels={{ LT1: 'LT1', LT2: 'LT2' }}
+        value={shownKind}
+        onChange={setShownKind}
+      />
+      <KeypadChart data={{ test, thresholds }} />
+      <KeypadPanel
+        key={shownKind}
+        config={form.config}
+        state={form.state}
+        send={form.send}
+        readOnlyTexts={form.readOnlyTexts}
+        message={form.isOutsideTest ? OUTSIDE_TEST_MESSAGE : undefined}
+        onSubmit={saveOverrides}
+      />
+      <DiscardGuard hasUnsavedChanges={changedKinds.length > 0 && !isSaved} />
+    </Screen>
+  );
+}

@@ -1,0 +1,63 @@
+import { hasReachedObla, isLt1BelowLt2, OBLA_LEVEL } from '@millimole/physiology';
+import { openOverride, openStepEditor } from '@/components/shell/navigation';
+import { Notice } from '@/components/ui/Notice';
+import { THRESHOLD_KINDS, type StepTest, type TestResults } from '@/db/schemas';
+import { formatLactate } from '@/lib/format';
+import { listQuestionableSteps } from '@/lib/steps/stepMessages';
+import { isFound } from '@/lib/thresholds';
+
+interface ResultWarningsProps {
+  test: StepTest;
+  results: TestResults;
+  reopenTest: () => void;
+}
+
+/** Reasons to doubt the thresholds, each with the way to act on it. */
+export function ResultWarnings({ test, results: { LT1, LT2 }, reopenTest }: ResultWarningsProps) {
+  const areReversed =
+    isFound(LT1) && isFound(LT2) && !isLt1BelowLt2(test.unit, LT1.intensity, LT2.intensity);
+
+  function editStep(stepId: string) {
+    reopenTest();
+    openStepEditor(test.id, stepId);
+  }
+
+  return (
+    <>
+      {areReversed && (
+        <Notice
+          tone="warning"
+          title="LT1 not below LT2"
+          message="Zones need LT1 to be the easier of the two. Override one, or choose other methods."
+          actions={THRESHOLD_KINDS.map((kind) => ({
+            label: `Override ${kind}`,
+            onPress: () => openOverride(test.id, kind),
+          }))}
+        />
+      )}
+      {listQuestionableSteps(test).map(({ step, message }) => (
+        <Notice
+          key={step.id}
+          tone="warning"
+          title={`Check step ${step.index + 1}`}
+          message={message}
+          actions={[
+            { label: `Edit or leave out step ${step.index + 1}`, onPress: () => editStep(step.id) },
+          ]}
+        />
+      ))}
+      {!hasReachedObla(test) && !LT2?.manual && (
+        <Notice
+          tone="warning"
+          title={`No reading reached ${formatLactate(OBLA_LEVEL)}`}
+          message="The test may have stopped before LT2, so a detected LT2 can be too low. Override it if you know it, or test again another day."
+          actions={
+            isFound(LT2)
+              ? [{ label: 'Enter LT2 manually', onPress: () => openOverride(test.id, 'LT2') }]
+              : undefined
+          }
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,82 @@
+import { router } from 'expo-router';
+import { StyleSheet, View } from 'react-native';
+import { goBack, openOverride, openTestDetails } from '@/components/shell/navigation';
+import { ActionPair } from '@/components/ui/ActionPair';
+import { Button } from '@/components/ui/Button';
+import { ListCard } from '@/components/ui/Card';
+import { ActionRow } from '@/components/ui/Row';
+import { Screen } from '@/components/ui/Screen';
+import { THRESHOLD_KINDS, type StepTest } from '@/db/schemas';
+import { describeTest } from '@/lib/labels';
+import { useLog, useLogActions } from '@/state/LogProvider';
+import { selectTestResults } from '@/state/selectors';
+import { space } from '@/theme';
+import { FailureNotice } from './FailureNotice';
+import { MethodPicker } from './MethodPicker';
+import { ResultChart } from './ResultChart';
+import { ResultWarnings } from './ResultWarnings';
+import { ThresholdTile } from './ThresholdTile';
+
+export function TestResult({ test, reopenTest }: { test: StepTest; reopenTest: () => void }) {
+  const results = useLog((log) => selectTestResults(log, test.id));
+  const { pinReference } = useLogActions();
+  const resultList = THRESHOLD_KINDS.flatMap((kind) => results[kind] ?? []);
+
+  function pinAndOpenZones() {
+    pinReference(test.id);
+    router.dismissTo('/zones');
+  }
+
+  return (
+    <Screen
+      title="Test result"
+      subtitle={describeTest(test)}
+      onBack={goBack}
+      headerAction={
+        <Button
+          label="Export"
+          variant="secondary"
+          onPress={() => router.navigate({ pathname: '/export', params: { testId: test.id } })}
+        />
+      }
+      footer={
+        <ActionPair
+          secondary={{ label: 'Edit steps', onPress: reopenTest }}
+          primary={{ label: 'Use for zones', onPress: pinAndOpenZones }}
+        />
+      }
+    >
+      <View style={styles.tiles}>
+        {resultList.map((result) => (
+          <ThresholdTile key={result.kind} test={test} result={result} />
+        ))}
+      </View>
+      {resultList.map(
+        (result) =>
+          result.error !== null && <FailureNotice key={result.kind} test={test} result={result} />,
+      )}
+      <ResultWarnings test={test} results={results} reopenTest={reopenTest} />
+      <ResultChart test={test} results={results} />
+      {resultList.map((result) => (
+        <MethodPicker key={result.kind} test={test} result={result} />
+      ))}
+      <Button
+        label="Manual override"
+        variant="outline"
+        onPress={() => openOverride(test.id, 'LT1')}
+      />
+      <ListCard>
+        <ActionRow
+          icon="document-text-outline"
+          title="Details and notes"
+          detail={test.notes || undefined}
+          onPress={() => openTestDetails(test.id)}
+        />
+      </ListCard>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  tiles: { flexDirection: 'row', gap: space.sm },
+});
