@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
+import { DiscardGuard } from '@/components/ui/DiscardGuard';
 import { Field, FieldGroup } from '@/components/ui/Field';
 import { Screen } from '@/components/ui/Screen';
 import type { ScreenHeaderProps } from '@/components/ui/ScreenHeader';
@@ -9,12 +10,14 @@ import { useForm } from '@/components/ui/useForm';
 import type { AthleteProfile } from '@/db/schemas';
 import { EMPTY_PROFILE, formatAthleteTexts, parseAthleteForm } from '@/lib/athleteForm';
 import { SPORT_LABELS } from '@/lib/labels';
-import { BODY_MASS, MAX_NUMBER_TEXT_LENGTH } from '@/lib/limits';
+import { BODY_MASS } from '@/lib/limits';
 import { SPORTS } from '@/lib/units';
 import { space } from '@/theme';
 
 interface AthleteFormProps extends ScreenHeaderProps {
   initialProfile?: AthleteProfile;
+  /** Lets the screen close without asking about unsaved changes. */
+  isAthleteDeleted?: boolean;
   onSave: (profile: AthleteProfile) => void;
   /** Shown above the fields. */
   introduction?: ReactNode;
@@ -25,6 +28,7 @@ interface AthleteFormProps extends ScreenHeaderProps {
 /** The whole screen of Onboarding, Add athlete and Edit athlete. */
 export function AthleteForm({
   initialProfile = EMPTY_PROFILE,
+  isAthleteDeleted = false,
   onSave,
   introduction,
   children,
@@ -42,7 +46,7 @@ export function AthleteForm({
           enterKeyHint="done"
           {...form.bindField('name')}
         />
-        <FieldGroup label="Sport" hint="The main one. Each test can have its own.">
+        <FieldGroup label="Sport" hint="You can test in the other sports too.">
           <Segments
             label="Sport"
             options={SPORTS}
@@ -56,11 +60,11 @@ export function AthleteForm({
           hint="Optional. Gives W/kg in new cycling tests."
           unitLabel={BODY_MASS.unitLabel}
           inputMode="decimal"
-          maxLength={MAX_NUMBER_TEXT_LENGTH}
           {...form.bindField('massKg')}
         />
       </View>
       {children}
+      <DiscardGuard hasUnsavedChanges={form.hasUnsavedChanges && !isAthleteDeleted} />
     </Screen>
   );
 }

@@ -6,6 +6,7 @@ import { Text } from '@/components/ui/Text';
 import { useLogActions } from '@/state/LogProvider';
 import { space } from '@/theme';
 import { AthleteForm } from './AthleteForm';
+import { CurveIllustration } from './CurveIllustration';
 
 function Introduction() {
   return (
@@ -27,8 +28,12 @@ export function Onboarding() {
   return (
     <AthleteForm
       title="Millimole"
-      headerAction={<Icon name="water" size={32} color="accent" />}
-      introduction={<Introduction />}
+      introduction={
+        <>
+          <Introduction />
+          <CurveIllustration />
+        </>
+      }
       onSave={(profile) => addAthlete(athleteId, profile)}
     />
   );

@@ -1,0 +1,5 @@
+import { AddAthlete } from '@/components/athletes/AddAthlete';
+
+export default function AddAthleteRoute() {
+  return <AddAthlete />;
+}
