@@ -59,7 +59,9 @@ export function TestList({ tests }: { tests: readonly StepTest[] }) {
         // Holding the scroll position would leave a new first row above the viewport.
         maintainVisibleContentPosition={{ disabled: true }}
         scrollEnabled={swipe?.phase !== 'dragging'}
-        onScrollBeginDrag={() => setSwipe(null)}
+        onScroll={() => {
+          if (swipe?.phase === 'open') setSwipe(null);
+        }}
       />
       {testToDelete && (
         <DeleteTestDialog test={testToDelete} onClose={() => setTestToDelete(null)} />

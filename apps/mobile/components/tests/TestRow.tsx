@@ -30,20 +30,20 @@ export function TestRow({ test, detail, ...accessibilityProps }: TestRowProps) {
   return (
     <Touchable onPress={() => openTest(test.id)} {...accessibilityProps}>
       <Card style={styles.card}>
-        <View style={styles.text}>
-          <View style={styles.titleLine}>
+        <View style={styles.titleLine}>
+          <View style={styles.title}>
             <Text variant="strong">{test.date}</Text>
             <Text color="muted">{SPORT_LABELS[test.sport]}</Text>
             {isDraft && <Badge label="draft" color="warning" />}
           </View>
-          <Text color={isDraft ? 'muted' : 'text'}>{summary}</Text>
-          {detail !== undefined && (
-            <Text variant="small" color="muted">
-              {detail}
-            </Text>
-          )}
+          <Icon name="chevron-forward" size={16} color="muted" />
         </View>
-        <Icon name="chevron-forward" size={16} color="muted" />
+        <Text color={isDraft ? 'muted' : 'text'}>{summary}</Text>
+        {detail !== undefined && (
+          <Text variant="small" color="muted">
+            {detail}
+          </Text>
+        )}
       </Card>
     </Touchable>
   );
@@ -54,8 +54,14 @@ export function TestRowSeparator() {
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', gap: space.xs, paddingLeft: space.md },
-  text: { flex: 1, gap: 2 },
-  titleLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
+  card: { gap: 2 },
+  titleLine: { flexDirection: 'row', alignItems: 'center' },
+  title: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.sm,
+  },
   separator: { height: space.sm },
 });

@@ -25,7 +25,7 @@ export function TestsScreen() {
         <EmptyState
           icon="water-outline"
           title="No tests yet"
-          message="Type in each step’s lactate as you go. Four steps or more give you LT1, LT2 and your zones."
+          message="Type in the readings of four steps or more to get LT1, LT2 and your zones."
         >
           <StartTestButton />
         </EmptyState>
