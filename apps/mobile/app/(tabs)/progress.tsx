@@ -1,0 +1,5 @@
+import { ProgressScreen } from '@/components/progress/ProgressScreen';
+
+export default function ProgressRoute() {
+  return <ProgressScreen />;
+}
