@@ -32,7 +32,7 @@ export const ZONE_SYSTEM_LABELS: Record<ZoneSystem, string> = {
   eight: '8-zone',
 };
 
-/** "Cycling · 2024-05-12 · 4 min steps". */
-export function describeTest({ sport, date, stepMinutes }: StepTest): string {
-  return joinDetails([SPORT_LABELS[sport], date, `${stepMinutes}\u00a0min\u00a0steps`]);
+/** "Cycling · 2024-05-12". */
+export function describeTest({ sport, date }: StepTest): string {
+  return joinDetails([SPORT_LABELS[sport], date]);
 }

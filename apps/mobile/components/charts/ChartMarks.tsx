@@ -7,9 +7,10 @@ interface ChartLineProps {
   color: ColorName;
   width?: number;
   dashed?: boolean;
+  faint?: boolean;
 }
 
-export function ChartLine({ path, color, width = 2, dashed }: ChartLineProps) {
+export function ChartLine({ path, color, width = 2, dashed, faint }: ChartLineProps) {
   if (path === '') return null;
   return (
     <Path
@@ -17,6 +18,7 @@ export function ChartLine({ path, color, width = 2, dashed }: ChartLineProps) {
       fill="none"
       stroke={colors[color]}
       strokeWidth={width}
+      strokeOpacity={faint ? 0.55 : 1}
       strokeLinejoin="round"
       strokeDasharray={dashed ? '4 4' : undefined}
     />

@@ -13,7 +13,7 @@ import { ChartCanvas } from './ChartFrame';
 import { ChartLine, ChartPoints } from './ChartMarks';
 
 const GUIDE_STYLES = {
-  fit: { width: 1.5 },
+  fit: { width: 1.75 },
   construction: { width: 1.25, dashed: true },
   gap: { width: 4 },
 };
@@ -54,7 +54,8 @@ function ThresholdMarkers({ area, markers }: Pick<LactateChartLayout, 'area' | '
 
 export function LactateChart({ size, ...data }: LactateChartData & { size: Size }) {
   const layout = layoutLactateChart(data, size);
-  const { area, heartRate, pending, readings } = layout;
+  const { area, heartRate, pendingPoint, readings } = layout;
+  const hasFittedCurve = layout.guides.some(({ role }) => role === 'fit');
   return (
     <ChartCanvas size={size} summary={summarizeLactateChart(data)}>
       {layout.bands.map(({ color, left, right }) => (
@@ -85,17 +86,17 @@ export function LactateChart({ size, ...data }: LactateChartData & { size: Size 
           <ChartLabel x={size.width} y={TITLE_BASELINE} anchor="end" color="heartRate">
             {HEART_RATE.unitLabel}
           </ChartLabel>
-          <ChartLine path={heartRate.path} color="heartRate" width={1.25} />
+          <ChartLine path={heartRate.path} color="heartRate" width={1.5} faint />
           <ChartPoints points={heartRate.points} color="heartRate" shape="square" />
         </>
       )}
       <ThresholdMarkers area={area} markers={layout.markers} />
-      <ChartLine path={layout.curvePath} color="accent" />
+      <ChartLine path={layout.curvePath} color="accent" faint={hasFittedCurve} />
       {layout.guides.length > 0 && <MethodGuides area={area} guides={layout.guides} />}
-      {pending && <ChartLine path={pending.path} color="accent" dashed />}
+      <ChartLine path={layout.pendingPath} color="accent" dashed />
       <ChartPoints points={readings.filter(({ excluded }) => excluded)} color="accent" hollow />
       <ChartPoints points={readings.filter(({ excluded }) => !excluded)} color="accent" />
-      {pending && <ChartPoints points={[pending.point]} color="text" />}
+      {pendingPoint && <ChartPoints points={[pendingPoint]} color="text" />}
     </ChartCanvas>
   );
 }

@@ -1,6 +1,7 @@
-import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
+import { useSizeClass } from '@/components/ui/useSizeClass';
 import type { KeypadEvent } from '@/lib/keypad/keypadState';
 import { colors, radii, sizes, space } from '@/theme';
 
@@ -13,11 +14,10 @@ const KEY_ROWS = [
   ['.', '0', BACKSPACE],
 ];
 
-/** A row's share of the window's height. */
-const ROW_HEIGHT_RATIO = 0.068;
+const ROW_HEIGHTS = { compact: sizes.minTarget, regular: 58 };
 
 export function Keypad({ send }: { send: (event: KeypadEvent) => void }) {
-  const rowHeight = Math.round(useWindowDimensions().height * ROW_HEIGHT_RATIO);
+  const rowHeight = ROW_HEIGHTS[useSizeClass()];
   return (
     <View style={styles.keypad}>
       {KEY_ROWS.map((keys) => (
@@ -47,7 +47,7 @@ export function Keypad({ send }: { send: (event: KeypadEvent) => void }) {
 
 const styles = StyleSheet.create({
   keypad: { gap: space.sm },
-  row: { minHeight: sizes.minTarget, flexDirection: 'row', gap: space.sm },
+  row: { flexDirection: 'row', gap: space.sm },
   key: {
     flex: 1,
     alignItems: 'center',

@@ -14,7 +14,7 @@ import { useOverrideForm } from './useOverrideForm';
 
 const OUTSIDE_TEST_MESSAGE: PanelMessage = {
   tone: 'info',
-  text: 'Outside the tested range. Add a heart rate to keep heart-rate zones.',
+  text: 'Outside the tested range. Add the heart rate there, and the zones keep theirs.',
 };
 
 interface OverrideEditorProps {

@@ -7,6 +7,7 @@ import { ListCard } from '@/components/ui/Card';
 import { ActionRow } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { THRESHOLD_KINDS, type StepTest } from '@/db/schemas';
+import { formatLactate, joinDetails } from '@/lib/format';
 import { describeTest } from '@/lib/labels';
 import { useLog, useLogActions } from '@/state/LogProvider';
 import { selectTestResults } from '@/state/selectors';
@@ -69,7 +70,11 @@ export function TestResult({ test, reopenTest }: { test: StepTest; reopenTest: (
         <ActionRow
           icon="document-text-outline"
           title="Details and notes"
-          detail={test.notes || undefined}
+          detail={joinDetails([
+            `${test.stepMinutes} min steps`,
+            test.restingLactate !== null && `resting ${formatLactate(test.restingLactate)}`,
+            test.notes,
+          ])}
           onPress={() => openTestDetails(test.id)}
         />
       </ListCard>

@@ -6,7 +6,7 @@ import { formatHeartRate, formatIntensityValue, formatLactate } from '@/lib/form
 import { METHOD_LABELS } from '@/lib/labels';
 import { INTENSITIES } from '@/lib/limits';
 import { formatAlternateIntensity } from '@/lib/thresholds';
-import { maxFontScales, space } from '@/theme';
+import { space } from '@/theme';
 
 export function ThresholdTile({ test, result }: { test: StepTest; result: ThresholdResult }) {
   const { kind, intensity, heartRate, lactate, method, manual } = result;
@@ -32,12 +32,12 @@ export function ThresholdTile({ test, result }: { test: StepTest; result: Thresh
         </>
       ) : (
         <>
-          <Text variant="metric">
-            {formatIntensityValue(test.unit, intensity)}
-            <Text variant="small" color="muted" maxFontSizeMultiplier={maxFontScales.display}>
-              {` ${INTENSITIES[test.unit].unitLabel}`}
+          <View style={[styles.line, styles.metric]}>
+            <Text variant="metric">{formatIntensityValue(test.unit, intensity)}</Text>
+            <Text variant="small" color="muted">
+              {INTENSITIES[test.unit].unitLabel}
             </Text>
-          </Text>
+          </View>
           <View style={styles.line}>
             {heartRate !== null && (
               <Text variant="small" color="heartRate">
@@ -61,5 +61,6 @@ const styles = StyleSheet.create({
   tile: { flex: 1, gap: 2 },
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: space.sm },
   heading: { justifyContent: 'space-between' },
+  metric: { columnGap: space.xs },
   method: { marginTop: 'auto' },
 });

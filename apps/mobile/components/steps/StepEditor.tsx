@@ -4,8 +4,10 @@ import { returnToTest } from '@/components/shell/navigation';
 import { ActionPair } from '@/components/ui/ActionPair';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
+import { useSizeClass } from '@/components/ui/useSizeClass';
 import type { Step, StepTest } from '@/db/schemas';
 import { getValueOrNull } from '@/lib/form';
+import { formatLactate } from '@/lib/format';
 import { describeStep, findOrderWarning } from '@/lib/steps/stepMessages';
 import { SavedStepActions } from './SavedStepActions';
 import { useStepEditor } from './useStepEditor';
@@ -29,6 +31,7 @@ export function StepEditor({ test, step }: { test: StepTest; step: Step | undefi
     test,
     step,
   );
+  const isCompact = useSizeClass() === 'compact';
   const previousStep = test.steps[stepIndex - 1];
   const intensity = getValueOrNull(fields.intensity);
   const isTypingIntensity = state.activeField === 'intensity' && !state.isTextSelected;
@@ -40,7 +43,10 @@ export function StepEditor({ test, step }: { test: StepTest; step: Step | undefi
   return (
     <Screen
       title={`Step ${stepIndex + 1}`}
-      subtitle={previousStep && `After ${describeStep(test, previousStep)}`}
+      subtitle={
+        previousStep &&
+        `After ${isCompact ? formatLactate(previousStep.lactate) : describeStep(test, previousStep)}`
+      }
       onBack={() => returnToTest(test.id)}
       headerAction={<Button label="Cancel" variant="secondary" onPress={cancelEditing} />}
       footer={

@@ -1,12 +1,12 @@
 import { useKeepAwake } from 'expo-keep-awake';
 import { useState } from 'react';
-import { useWindowDimensions } from 'react-native';
 import { LactateChartCard } from '@/components/charts/LactateChartCard';
 import { goBack, openStepEditor, openTestDetails } from '@/components/shell/navigation';
 import { ActionPair } from '@/components/ui/ActionPair';
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
 import { Screen } from '@/components/ui/Screen';
+import { useSizeClass } from '@/components/ui/useSizeClass';
 import type { StepTest } from '@/db/schemas';
 import { describeTest } from '@/lib/labels';
 import { MAX_STEP_COUNT } from '@/lib/limits';
@@ -15,8 +15,7 @@ import { StepEntryStatus } from './StepEntryStatus';
 import { StepTable } from './StepTable';
 import { useUnsavedStep } from './useUnsavedStep';
 
-/** The chart's share of the window's height. */
-const CHART_HEIGHT_RATIO = 0.19;
+const CHART_HEIGHTS = { compact: 100, regular: 190 };
 
 interface StepEntryProps {
   test: StepTest;
@@ -28,7 +27,7 @@ interface StepEntryProps {
 export function StepEntry({ test, canFinish, missingStepCount, finishTest }: StepEntryProps) {
   // A step outlasts the phone's auto-lock, and a wet finger cannot unlock it.
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
-  const window = useWindowDimensions();
+  const sizeClass = useSizeClass();
   const unsavedStep = useUnsavedStep(test);
   const [isConfirmingFinish, setIsConfirmingFinish] = useState(false);
   const questionableSteps = listQuestionableSteps(test);
@@ -69,11 +68,7 @@ export function StepEntry({ test, canFinish, missingStepCount, finishTest }: Ste
         </>
       }
     >
-      <LactateChartCard
-        height={Math.round(window.height * CHART_HEIGHT_RATIO)}
-        test={test}
-        pendingStep={firstStep}
-      />
+      <LactateChartCard height={CHART_HEIGHTS[sizeClass]} test={test} pendingStep={firstStep} />
       <StepTable test={test} questionableSteps={questionableSteps} />
       {isConfirmingFinish && unsavedStep && (
         <Dialog

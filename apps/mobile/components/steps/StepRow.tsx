@@ -43,7 +43,7 @@ export function StepRow({ test, step, readingWarning }: StepRowProps) {
           step={<Text color="muted">{stepNumber}</Text>}
           intensity={
             <>
-              <Text variant="cell" style={valueStyle}>
+              <Text variant="cell" style={[styles.intensity, valueStyle]}>
                 {texts.intensity}
               </Text>
               {test.enteredInKmh && (
@@ -99,6 +99,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
   },
   questionableRow: { backgroundColor: colors.warningFill },
+  intensity: { minWidth: 38, textAlign: 'right' },
   lactate: { fontFamily: fonts.bold },
   excludedValue: { color: colors.muted, textDecorationLine: 'line-through' },
   messages: { gap: space.sm, paddingBottom: sizes.gutter },

@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef } from 'react';
+import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
@@ -26,14 +26,22 @@ interface StepTableProps {
 
 export function StepTable({ test, questionableSteps }: StepTableProps) {
   const list = useRef<FlashListRef<Step>>(null);
-  const lastStepId = test.steps.at(-1)?.id;
+  const revealedStepId = useRef<string>(undefined);
 
-  useEffect(() => {
-    if (lastStepId !== undefined) list.current?.scrollToEnd({ animated: false });
-  }, [lastStepId]);
+  function scrollToLastStep() {
+    list.current?.scrollToEnd({ animated: false });
+  }
+
+  /** Scrolls to each newly added step once, when the list has been laid out with it. */
+  function revealNewStep(_contentWidth: number, contentHeight: number) {
+    const lastStepId = test.steps.at(-1)?.id;
+    if (contentHeight === 0 || lastStepId === revealedStepId.current) return;
+    revealedStepId.current = lastStepId;
+    scrollToLastStep();
+  }
 
   return (
-    <View style={styles.table}>
+    <View style={styles.table} onLayout={scrollToLastStep}>
       <Card style={styles.header}>
         <StepCells
           step={<ColumnTitle>Step</ColumnTitle>}
@@ -47,7 +55,8 @@ export function StepTable({ test, questionableSteps }: StepTableProps) {
         data={test.steps}
         keyExtractor={(step) => step.id}
         maintainVisibleContentPosition={{ disabled: true }}
-        onLoad={() => list.current?.scrollToEnd({ animated: false })}
+        onLoad={scrollToLastStep}
+        onContentSizeChange={revealNewStep}
         renderItem={({ item }) => (
           <StepRow
             test={test}
@@ -59,7 +68,7 @@ export function StepTable({ test, questionableSteps }: StepTableProps) {
           <Card style={styles.footer}>
             {test.steps.length === 0 && (
               <Text color="muted" style={styles.emptyText}>
-                No steps yet. Add one at the end of each step, as you take the sample.
+                {`No steps yet. Take a sample as each ${test.stepMinutes}-minute step ends, and add it here.`}
               </Text>
             )}
           </Card>

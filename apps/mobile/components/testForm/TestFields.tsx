@@ -29,7 +29,7 @@ export function TestFields({ form, maxDate, focusesRestingLactate }: TestFieldsP
   const { DatePicker } = useServices();
   const { entryUnit, date } = form.texts;
   const prefillHint = isPaceUnit(entryUnit)
-    ? `These prefill each step, so many seconds faster. ${describePaceNotation(INTENSITIES[entryUnit])}.`
+    ? `These two prefill each step. The increment is in seconds faster. ${describePaceNotation(INTENSITIES[entryUnit])}.`
     : 'These two prefill each step.';
 
   function bindNumberField(name: keyof TestFormTexts, { unitLabel }: Quantity) {

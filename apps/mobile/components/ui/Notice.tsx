@@ -24,7 +24,7 @@ export function Notice({ tone, title, message, actions }: NoticeProps) {
       role={tone === 'info' ? 'status' : 'alert'}
       style={[styles.notice, isInline && styles.inlineNotice, { backgroundColor: colors[fill] }]}
     >
-      <View style={[styles.content, isInline && styles.text]}>
+      <View style={[styles.content, isInline && styles.inlineContent]}>
         <Icon name={icon} color={color} />
         <View style={styles.text}>
           <Text variant="strong">{title}</Text>
@@ -45,5 +45,6 @@ const styles = StyleSheet.create({
     paddingRight: space.sm,
   },
   content: { flexDirection: 'row', gap: space.sm },
+  inlineContent: { flex: 1 },
   text: { flex: 1, gap: 2 },
 });

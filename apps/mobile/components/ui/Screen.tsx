@@ -18,16 +18,19 @@ interface ScreenProps extends ScreenHeaderProps {
 export function Screen({ scrolls = true, footer, children, ...header }: ScreenProps) {
   const insets = useSafeAreaInsets();
   const hasTabBar = use(BottomTabBarHeightContext) !== undefined;
+  // A large title scrolls away to leave room; a header with a back button stays.
+  const isHeaderScrolling = scrolls && !header.onBack;
   return (
     <View style={[styles.screen, !hasTabBar && { paddingBottom: insets.bottom }]}>
-      <ScreenHeader {...header} />
+      {!isHeaderScrolling && <ScreenHeader {...header} />}
       {scrolls ? (
         <ScrollView
           alwaysBounceVertical={false}
           keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[styles.content, styles.scrollingContent]}
+          contentContainerStyle={styles.scrollContainer}
         >
-          {children}
+          {isHeaderScrolling && <ScreenHeader {...header} />}
+          <View style={[styles.content, styles.scrollingContent]}>{children}</View>
         </ScrollView>
       ) : (
         <View style={[styles.content, styles.fixedContent]}>{children}</View>
@@ -40,6 +43,7 @@ export function Screen({ scrolls = true, footer, children, ...header }: ScreenPr
 const styles = StyleSheet.create({
   screen: { flex: 1, width: '100%', maxWidth: sizes.maxContentWidth, alignSelf: 'center' },
   content: { gap: sizes.gutter, paddingHorizontal: sizes.screenPadding, paddingTop: space.xs },
+  scrollContainer: { flexGrow: 1 },
   scrollingContent: { flexGrow: 1, paddingBottom: space.md },
   fixedContent: { flex: 1 },
 });

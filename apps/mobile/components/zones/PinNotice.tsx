@@ -22,7 +22,7 @@ export function PinNotice({ reference }: { reference: ZoneReference }) {
   return (
     <Notice
       tone="info"
-      title={`There is a newer test, of ${latestTest.date}`}
+      title={`Newer test:\n${latestTest.date}`}
       actions={[{ label: 'Use newer', onPress: () => unpinReference(sport) }]}
     />
   );

@@ -11,7 +11,9 @@ import { space } from '@/theme';
 export function ReferenceLink({ test, isPinned }: { test: StepTest; isPinned: boolean }) {
   return (
     <Touchable onPress={() => openTest(test.id)} style={styles.link}>
-      <Text style={styles.text}>{formatReferenceHeader(test.date)}</Text>
+      <Text variant="small" style={styles.text}>
+        {formatReferenceHeader(test.date)}
+      </Text>
       <Icon name="chevron-forward" size={16} color="muted" />
       {isPinned && <Badge label="Pinned" />}
     </Touchable>
@@ -23,6 +25,8 @@ const styles = StyleSheet.create({
   link: {
     flexDirection: 'row',
     alignItems: 'center',
+    flexWrap: 'wrap',
+    alignContent: 'center',
     gap: 2,
     marginTop: -space.xs,
     marginBottom: -space.sm,

@@ -22,7 +22,10 @@ export function Zones() {
   return (
     <Screen
       title="Zones"
-      subtitle={joinDetails([athlete?.name, reference && SPORT_LABELS[reference.sport]])}
+      subtitle={joinDetails([
+        athlete?.name,
+        reference?.sports.length === 1 && SPORT_LABELS[reference.sport],
+      ])}
     >
       {reference?.test && (
         <ReferenceLink test={reference.test} isPinned={reference.test === reference.pinnedTest} />

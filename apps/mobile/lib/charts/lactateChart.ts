@@ -8,7 +8,6 @@ import {
   type StepReading,
 } from '@millimole/physiology';
 import clamp from 'lodash/clamp';
-import findLast from 'lodash/findLast';
 import type { ThresholdKind } from '@/db/schemas';
 import { HEART_RATE, INTENSITIES, LACTATE } from '../limits';
 import type { FoundThreshold } from '../thresholds';
@@ -20,6 +19,7 @@ import {
   createScale,
   positionTicks,
   type PlotArea,
+  type Point,
   type Scale,
   type Size,
 } from './plot';
@@ -35,7 +35,7 @@ export interface LactateChartData {
 }
 
 const MARGINS = { left: 24, top: 26, bottom: 22 };
-const MIN_TICK_SPACING = { x: 46, y: 28 };
+const MIN_TICK_SPACING = { x: 42, y: 17 };
 const MAX_LACTATE_INTERVAL_COUNT = 5;
 /** A chart of fewer than two intensities leaves room for the steps to come. */
 const INITIAL_EFFORT_RATIO = 1.5;
@@ -51,11 +51,11 @@ function listEfforts({ test, pendingStep, thresholds = [] }: LactateChartData): 
   return [firstEffort, firstEffort * INITIAL_EFFORT_RATIO];
 }
 
-/** Fitted curves are solid; construction lines are dashed. */
-function listGuides(geometry: MethodGeometry, effortRange: readonly number[]) {
+/** The lines that show a method's working. A level is drawn between the two `levelEfforts`. */
+function listGuides(geometry: MethodGeometry, levelEfforts: readonly number[]) {
   switch (geometry.type) {
     case 'level': {
-      const points = effortRange.map((effort) => ({ effort, lactate: geometry.level }));
+      const points = levelEfforts.map((effort) => ({ effort, lactate: geometry.level }));
       return [{ role: 'construction' as const, points }];
     }
     case 'dmax':
@@ -83,6 +83,17 @@ function layoutHeartRate(curve: CurvePoint[], toX: Scale, area: PlotArea, interv
   };
 }
 
+/** The curve through the saved steps, and the part of it that runs through `pendingPoint`. */
+function buildCurvePaths(points: Point[], pendingPoint: Point | null) {
+  if (!pendingPoint) return { curvePath: buildPath(points), pendingPath: '' };
+  const easier = points.filter(({ x }) => x <= pendingPoint.x);
+  const harder = points.filter(({ x }) => x > pendingPoint.x);
+  return {
+    curvePath: buildPath([...easier, null, ...harder]),
+    pendingPath: buildPath([...easier.slice(-1), pendingPoint, ...harder.slice(0, 1)]),
+  };
+}
+
 /** Positions everything that the lactate chart draws within `size`. */
 export function layoutLactateChart(data: LactateChartData, size: Size) {
   const { test, pendingStep, thresholds = [], geometries = [], bands = [] } = data;
@@ -100,14 +111,16 @@ export function layoutLactateChart(data: LactateChartData, size: Size) {
 
   const xTickCount = Math.floor((area.right - area.left) / MIN_TICK_SPACING.x);
   const xAxis = buildIntensityAxis(entryUnit, listEfforts(data), xTickCount);
-  const guides = geometries.flatMap(({ kind, geometry }) =>
-    listGuides(geometry, [xAxis.min, xAxis.max]).map((guide) => ({ kind, ...guide })),
-  );
+  const guides = geometries.flatMap(({ kind, geometry }) => {
+    const threshold = thresholds.find((candidate) => candidate.kind === kind);
+    const levelEnd = threshold ? toEffort(test.unit, threshold.intensity) : xAxis.max;
+    return listGuides(geometry, [xAxis.min, levelEnd]).map((guide) => ({ kind, ...guide }));
+  });
   const levels = geometries.flatMap(({ geometry }) => ('level' in geometry ? geometry.level : []));
   const lactates = [...test.steps.map((step) => step.lactate), pendingStep?.lactate ?? 0];
   const yAxis = buildLactateAxis(
     Math.max(OBLA_LEVEL, ...lactates, ...levels),
-    clamp(Math.floor((area.bottom - area.top) / MIN_TICK_SPACING.y), 2, MAX_LACTATE_INTERVAL_COUNT),
+    clamp(Math.floor((area.bottom - area.top) / MIN_TICK_SPACING.y), 1, MAX_LACTATE_INTERVAL_COUNT),
   );
 
   const toX = createScale(xAxis, area.left, area.right);
@@ -117,7 +130,6 @@ export function layoutLactateChart(data: LactateChartData, size: Size) {
   const toBandEdge = (intensity: number | null, openEdge: number) =>
     intensity === null ? openEdge : clamp(intensityToX(intensity), area.left, area.right);
 
-  const curvePoints = curve.map(toPoint);
   const pendingPoint =
     pendingStep && pendingStep.lactate !== null
       ? { x: intensityToX(pendingStep.intensity), y: toY(pendingStep.lactate) }
@@ -128,20 +140,13 @@ export function layoutLactateChart(data: LactateChartData, size: Size) {
     unitLabel,
     xTicks: positionTicks(xAxis, toX),
     yTicks: positionTicks(yAxis, toY),
-    curvePath: buildPath(curvePoints),
+    ...buildCurvePaths(curve.map(toPoint), pendingPoint),
     readings: test.steps.map(({ intensity, lactate, excluded }) => ({
       x: intensityToX(intensity),
       y: toY(lactate),
       excluded,
     })),
-    pending: pendingPoint && {
-      point: pendingPoint,
-      path: buildPath([
-        findLast(curvePoints, (point) => point.x < pendingPoint.x) ?? null,
-        pendingPoint,
-        curvePoints.find((point) => point.x > pendingPoint.x) ?? null,
-      ]),
-    },
+    pendingPoint,
     heartRate: hasHeartRate ? layoutHeartRate(curve, toX, area, yAxis.ticks.length - 1) : null,
     guides: guides.map(({ kind, role, points }) => ({
       kind,
