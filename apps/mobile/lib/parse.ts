@@ -56,13 +56,13 @@ function parsePace(quantity: Quantity, text: string): ParseResult<number> {
   const separated = SEPARATED_PACE_PATTERN.exec(text);
   const [, minutes = '', seconds = ''] = separated ?? COMPACT_PACE_PATTERN.exec(text) ?? [];
   if (separated && seconds.length !== 2) {
-    return { error: `Give the seconds as two digits. ${describePaceNotation(quantity)}.` };
+    return { error: `Give the seconds as two digits. ${describeQuantity(quantity)}` };
   }
   if (seconds === '') {
     return { error: describeRangeError(quantity) };
   }
   if (Number(seconds) > 59) {
-    return { error: `Seconds run from 00 to 59. ${describePaceNotation(quantity)}.` };
+    return { error: `Seconds run from 00 to 59. ${describeQuantity(quantity)}` };
   }
   return { value: Number(minutes) * 60 + Number(seconds) };
 }
@@ -88,7 +88,7 @@ function describeRangeError(quantity: Quantity): string {
 /** The hint that tells what `quantity` accepts. */
 export function describeQuantity(quantity: Quantity): string {
   const range = formatRange(quantity);
-  if (quantity.notation === 'pace') return `${range}. ${describePaceNotation(quantity)}.`;
+  if (quantity.notation === 'pace') return `${describePaceNotation(quantity)}, within ${range}.`;
   return quantity.notation === 'tenths' ? `${range}, one decimal` : range;
 }
 
@@ -113,7 +113,7 @@ export function parseOptionalQuantity(
 }
 
 /** Every prefix of a valid text becomes valid with one of these. */
-const COMPLETIONS = ['0', '00', '000', '9', '50'];
+const COMPLETIONS = ['0', '00', '000', '.0', '9', '50'];
 
 /** Returns true when more digits can still turn `text` into a valid value. */
 export function canBecomeValid(quantity: Quantity, text: string): boolean {

@@ -19,10 +19,11 @@ export interface Axis {
 const PACE_TICK_STEPS = [1, 2, 5, 10, 15, 20, 30, 60, 120];
 const TICK_STEPS: Record<EntryUnit, number[]> = {
   watts: [1, 2, 5, 10, 20, 25, 50, 100, 200, 250, 500, 1000],
-  kmh: [0.5, 1, 2, 5, 10],
+  kmh: [0.1, 0.2, 0.5, 1, 2, 5, 10],
   secPerKm: PACE_TICK_STEPS,
   secPer100m: PACE_TICK_STEPS,
 };
+const MIN_TICK_COUNT = 2;
 const LACTATE_TICK_STEPS = [1, 2, 4, 5, 10, 20, 50];
 const HEART_RATE_TICK_STEPS = [2, 5, 10, 15, 20, 25, 30, 40, 50, 100, 250];
 
@@ -87,8 +88,11 @@ export function buildIntensityAxis(
   const ends = [min, max].map((effort) => toEntryValue(entryUnit, toIntensity(unit, effort)));
   const listValues = (step: number) =>
     listMultiples(step, Math.max(0, Math.min(...ends)), Math.max(...ends));
+  const usableSteps = TICK_STEPS[entryUnit].filter(
+    (step) => listValues(step).length >= MIN_TICK_COUNT,
+  );
   const values = listValues(
-    chooseStep(TICK_STEPS[entryUnit], (step) => listValues(step).length <= maxTickCount),
+    chooseStep(usableSteps, (step) => listValues(step).length <= maxTickCount),
   );
 
   // Equal pace intervals crowd at the slow end, so ticks are thinned from the hardest down.
