@@ -25,18 +25,20 @@ function pushTestExport(testId: string): void {
   );
 }
 
+function summarizeTest(test: StepTest, results: TestResults): string {
+  if (test.status === 'draft')
+    return joinDetails(['Draft', formatCount(test.steps.length, 'step')]);
+  // No-break spaces make a narrow row wrap before "LT2", not inside a value or its unit.
+  return summarizeThresholds(test, results).replace(/ (?!LT2)/g, '\u00a0');
+}
+
 function TestOption({ test, results = {} }: { test: StepTest; results?: TestResults }) {
-  const isDraft = test.status === 'draft';
   return (
     <ListCard style={styles.option}>
       <ActionRow
-        icon={isDraft ? 'create-outline' : 'analytics-outline'}
+        icon={test.status === 'draft' ? 'create-outline' : 'analytics-outline'}
         title={joinDetails([test.date, SPORT_LABELS[test.sport]])}
-        detail={
-          isDraft
-            ? joinDetails(['Draft', formatCount(test.steps.length, 'step')])
-            : summarizeThresholds(test, results)
-        }
+        detail={summarizeTest(test, results)}
         onPress={() => pushTestExport(test.id)}
       />
     </ListCard>
@@ -56,7 +58,7 @@ export function TestPickerScreen({ log }: { log: AthleteLog }) {
         <EmptyState
           icon="share-outline"
           title="No tests yet"
-          message="Enter a step test, and you can export it from here."
+          message="Tests appear here, ready to export."
         >
           <Button label="Start a step test" onPress={openNewTest} />
         </EmptyState>
