@@ -20,8 +20,9 @@ export const colors = {
   warning: '#fbbf24',
   warningFill: '#291f0b',
   error: '#f87171',
-  errorPressed: '#fca5a5',
   errorFill: '#2b1313',
+  danger: '#b91c1c',
+  dangerPressed: '#7f1d1d',
 } as const;
 
 export type ColorName = keyof typeof colors;

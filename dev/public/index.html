@@ -18,6 +18,9 @@
       #root {
         display: flex;
       }
+      ::selection {
+        background-color: #ef6f4f66;
+      }
     </style>
   </head>
   <body>

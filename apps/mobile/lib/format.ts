@@ -42,9 +42,11 @@ export function formatQuantity(quantity: Quantity, value: number): string {
   return `${formatValue(quantity, value)} ${quantity.unitLabel}`;
 }
 
-/** "0.3–25.0 mmol/L". */
-export function formatRange(quantity: Quantity): string {
-  return `${formatValue(quantity, quantity.min)}–${formatQuantity(quantity, quantity.max)}`;
+/** "0.3–25.0 mmol/L" or "20–300 kg". */
+export function formatRange({ notation, min, max, unitLabel }: Quantity): string {
+  const format =
+    notation === 'tenths' && Number.isInteger(min) ? formatInteger : FORMATTERS[notation];
+  return `${format(min)}–${format(max)} ${unitLabel}`;
 }
 
 /** Formats a stored `intensity` in `unit`, without the unit label. */

@@ -1,3 +1,4 @@
+import { isLt1BelowLt2 } from '@millimole/physiology';
 import {
   THRESHOLD_KINDS,
   type StepTest,
@@ -15,6 +16,11 @@ export function isFound(result: ThresholdResult | undefined): result is FoundThr
 
 export function listFoundThresholds(results: TestResults): FoundThreshold[] {
   return THRESHOLD_KINDS.map((kind) => results[kind]).filter(isFound);
+}
+
+/** Returns true when both thresholds exist and LT1 is not the easier one. */
+export function areThresholdsReversed(test: StepTest, { LT1, LT2 }: TestResults): boolean {
+  return isFound(LT1) && isFound(LT2) && !isLt1BelowLt2(test.unit, LT1.intensity, LT2.intensity);
 }
 
 /** "LT1 210 W · LT2 265 W". */

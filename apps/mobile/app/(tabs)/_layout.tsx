@@ -1,5 +1,7 @@
-import { Tabs } from 'expo-router/js-tabs';
+import { BottomTabBar, Tabs } from 'expo-router/js-tabs';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { DoubleTapGuard } from '@/components/ui/DoubleTapGuard';
 import { Icon } from '@/components/ui/Icon';
 import { colors, fonts, textVariants } from '@/theme';
 
@@ -16,6 +18,12 @@ export default function TabsLayout() {
   const insets = useSafeAreaInsets();
   return (
     <Tabs
+      tabBar={(props) => (
+        <View>
+          <BottomTabBar {...props} />
+          <DoubleTapGuard />
+        </View>
+      )}
       screenOptions={{
         headerShown: false,
         freezeOnBlur: true,

@@ -1,9 +1,8 @@
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
-import { goBack } from '@/components/shell/navigation';
+import { goBack, returnToSettings } from '@/components/shell/navigation';
 import { useLogActions } from '@/state/LogProvider';
 import { AthleteForm } from './AthleteForm';
-import { returnToSettings } from './navigation';
 
 export function AddAthlete() {
   const { addAthlete } = useLogActions();

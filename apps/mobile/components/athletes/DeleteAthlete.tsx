@@ -7,7 +7,7 @@ import { ActionRow } from '@/components/ui/Row';
 import type { Athlete } from '@/db/schemas';
 import { formatCount } from '@/lib/format';
 import { useLog, useLogActions } from '@/state/LogProvider';
-import { returnToSettings } from './navigation';
+import { returnToSettings } from '@/components/shell/navigation';
 
 function describeDeletedTests(testCount: number): string {
   if (testCount === 0) return 'This athlete has no tests.';

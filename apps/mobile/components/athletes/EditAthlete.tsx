@@ -1,10 +1,9 @@
 import { useState } from 'react';
-import { goBack } from '@/components/shell/navigation';
+import { goBack, returnToSettings } from '@/components/shell/navigation';
 import { NotFound } from '@/components/shell/NotFound';
 import { useLog, useLogActions } from '@/state/LogProvider';
 import { AthleteForm } from './AthleteForm';
 import { DeleteAthlete } from './DeleteAthlete';
-import { returnToSettings } from './navigation';
 
 export function EditAthlete({ athleteId }: { athleteId: string }) {
   const { updateAthlete } = useLogActions();

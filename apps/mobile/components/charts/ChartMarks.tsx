@@ -28,7 +28,7 @@ export function ChartLine({ path, color, width = 2, dashed, faint }: ChartLinePr
 /** Path data for each shape, relative to its centre. */
 const SHAPES = {
   circle: 'm-4.5 0a4.5 4.5 0 1 0 9 0a4.5 4.5 0 1 0 -9 0z',
-  square: 'm-3 -3h6v6h-6z',
+  square: 'm-3.5 -3.5h7v7h-7z',
   diamond: 'm0 -6l6 6l-6 6l-6 -6z',
 };
 

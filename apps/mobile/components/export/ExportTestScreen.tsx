@@ -4,17 +4,13 @@ import type { StepTest } from '@/db/schemas';
 import { buildTestFile } from '@/lib/export/files';
 import type { AthleteLog } from '@/lib/export/types';
 import { joinDetails } from '@/lib/format';
-import { SPORT_LABELS } from '@/lib/labels';
+import { describeTest } from '@/lib/labels';
 import { FormatPicker } from './FormatPicker';
 
 export function ExportTestScreen({ log, test }: { log: AthleteLog; test: StepTest }) {
   const { name } = log.athlete;
   return (
-    <Screen
-      title="Export test"
-      subtitle={joinDetails([SPORT_LABELS[test.sport], test.date, name])}
-      onBack={goBack}
-    >
+    <Screen title="Export test" subtitle={joinDetails([describeTest(test), name])} onBack={goBack}>
       <FormatPicker
         descriptions={{
           csv: 'The steps of this test, for a spreadsheet',

@@ -1,10 +1,10 @@
-import { hasReachedObla, isLt1BelowLt2, OBLA_LEVEL } from '@millimole/physiology';
+import { hasReachedObla, OBLA_LEVEL } from '@millimole/physiology';
 import { openOverride, openStepEditor } from '@/components/shell/navigation';
 import { Notice } from '@/components/ui/Notice';
 import { THRESHOLD_KINDS, type StepTest, type TestResults } from '@/db/schemas';
 import { formatLactate } from '@/lib/format';
 import { listQuestionableSteps } from '@/lib/steps/stepMessages';
-import { isFound } from '@/lib/thresholds';
+import { areThresholdsReversed, isFound } from '@/lib/thresholds';
 
 interface ResultWarningsProps {
   test: StepTest;
@@ -13,10 +13,7 @@ interface ResultWarningsProps {
 }
 
 /** Reasons to doubt the thresholds, each with the way to act on it. */
-export function ResultWarnings({ test, results: { LT1, LT2 }, reopenTest }: ResultWarningsProps) {
-  const areReversed =
-    isFound(LT1) && isFound(LT2) && !isLt1BelowLt2(test.unit, LT1.intensity, LT2.intensity);
-
+export function ResultWarnings({ test, results, reopenTest }: ResultWarningsProps) {
   function editStep(stepId: string) {
     reopenTest();
     openStepEditor(test.id, stepId);
@@ -24,7 +21,7 @@ export function ResultWarnings({ test, results: { LT1, LT2 }, reopenTest }: Resu
 
   return (
     <>
-      {areReversed && (
+      {areThresholdsReversed(test, results) && (
         <Notice
           tone="warning"
           title="LT1 not below LT2"
@@ -46,13 +43,13 @@ export function ResultWarnings({ test, results: { LT1, LT2 }, reopenTest }: Resu
           ]}
         />
       ))}
-      {!hasReachedObla(test) && !LT2?.manual && (
+      {!hasReachedObla(test) && !results.LT2?.manual && (
         <Notice
           tone="warning"
           title={`No reading reached ${formatLactate(OBLA_LEVEL)}`}
           message="The test may have stopped before LT2, so a detected LT2 can be too low. Override it if you know it, or test again another day."
           actions={
-            isFound(LT2)
+            isFound(results.LT2)
               ? [{ label: 'Enter LT2 manually', onPress: () => openOverride(test.id, 'LT2') }]
               : undefined
           }

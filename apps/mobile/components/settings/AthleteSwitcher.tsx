@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { openAthlete, openNewAthlete } from '@/components/athletes/navigation';
+import { openAthlete, openNewAthlete } from '@/components/shell/navigation';
 import { ListCard } from '@/components/ui/Card';
 import { FieldGroup } from '@/components/ui/Field';
 import { FieldMessage } from '@/components/ui/FieldMessage';

@@ -41,3 +41,15 @@ export function openStepEditor(testId: string, stepId: string | null): void {
 export function openOverride(testId: string, kind: ThresholdKind): void {
   router.navigate({ pathname: '/tests/[testId]/override', params: { testId, kind } });
 }
+
+export function openNewAthlete(): void {
+  router.navigate('/athletes/new');
+}
+
+export function openAthlete(athleteId: string): void {
+  router.navigate({ pathname: '/athletes/[athleteId]', params: { athleteId } });
+}
+
+export function returnToSettings(): void {
+  router.dismissTo('/settings');
+}

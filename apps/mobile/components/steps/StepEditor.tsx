@@ -3,6 +3,7 @@ import { KeypadPanel } from '@/components/keypad/KeypadPanel';
 import { returnToTest } from '@/components/shell/navigation';
 import { ActionPair } from '@/components/ui/ActionPair';
 import { Button } from '@/components/ui/Button';
+import { DoubleTapGuard } from '@/components/ui/DoubleTapGuard';
 import { Screen } from '@/components/ui/Screen';
 import { useSizeClass } from '@/components/ui/useSizeClass';
 import type { Step, StepTest } from '@/db/schemas';
@@ -70,6 +71,8 @@ export function StepEditor({ test, step }: { test: StepTest; step: Step | undefi
         onSubmit={submitStep}
         message={orderWarning ? { tone: 'warning', text: orderWarning } : undefined}
       />
+      {/* The row that opens a saved step lies where the keypad appears. */}
+      {step && <DoubleTapGuard />}
     </Screen>
   );
 }

@@ -17,10 +17,12 @@ interface TestRowProps extends AccessibilityProps {
   test: StepTest;
   /** A third line. */
   detail?: string;
+  /** Defaults to opening the test. */
+  onPress?: () => void;
 }
 
-/** A test's date, sport and thresholds. A tap opens the test. */
-export function TestRow({ test, detail, ...accessibilityProps }: TestRowProps) {
+/** A test's date, sport and thresholds. */
+export function TestRow({ test, detail, ...touchableProps }: TestRowProps) {
   const isDraft = test.status === 'draft';
   const summary = useLog((state) =>
     isDraft
@@ -28,7 +30,7 @@ export function TestRow({ test, detail, ...accessibilityProps }: TestRowProps) {
       : summarizeThresholds(test, selectTestResults(state, test.id)),
   );
   return (
-    <Touchable onPress={() => openTest(test.id)} {...accessibilityProps}>
+    <Touchable onPress={() => openTest(test.id)} {...touchableProps}>
       <Card style={styles.card}>
         <View style={styles.titleLine}>
           <View style={styles.title}>

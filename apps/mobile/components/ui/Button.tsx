@@ -23,7 +23,7 @@ const PALETTES: Record<ButtonVariant, { fill: string; pressedFill: string; conte
   primary: { fill: colors.accent, pressedFill: colors.accentPressed, content: 'inverse' },
   secondary: { fill: colors.control, pressedFill: colors.controlPressed, content: 'text' },
   outline: { fill: 'transparent', pressedFill: colors.control, content: 'text' },
-  danger: { fill: colors.error, pressedFill: colors.errorPressed, content: 'inverse' },
+  danger: { fill: colors.danger, pressedFill: colors.dangerPressed, content: 'text' },
 };
 
 export function Button({ label, variant = 'primary', icon, style, ...props }: ButtonProps) {

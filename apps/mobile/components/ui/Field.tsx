@@ -81,7 +81,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
   },
   focused: { borderColor: colors.accent },
-  invalid: { borderColor: colors.error },
+  invalid: { borderColor: colors.error, backgroundColor: colors.errorFill },
   input: {
     flex: 1,
     minWidth: 0,

@@ -3,7 +3,7 @@ import { use, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { sizes, space } from '@/theme';
-import { ScreenFooter } from './ScreenFooter';
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 
 interface ScreenProps extends ScreenHeaderProps {
@@ -35,7 +35,12 @@ export function Screen({ scrolls = true, footer, children, ...header }: ScreenPr
       ) : (
         <View style={[styles.content, styles.fixedContent]}>{children}</View>
       )}
-      {footer ? <ScreenFooter>{footer}</ScreenFooter> : null}
+      {footer ? (
+        <View style={styles.footer}>
+          {footer}
+          <DoubleTapGuard />
+        </View>
+      ) : null}
     </View>
   );
 }
@@ -46,4 +51,10 @@ const styles = StyleSheet.create({
   scrollContainer: { flexGrow: 1 },
   scrollingContent: { flexGrow: 1, paddingBottom: space.md },
   fixedContent: { flex: 1 },
+  footer: {
+    gap: space.sm,
+    paddingHorizontal: sizes.screenPadding,
+    paddingTop: space.sm,
+    paddingBottom: sizes.gutter,
+  },
 });

@@ -18,7 +18,7 @@ export function ScreenHeader({ title, subtitle, onBack, headerAction }: ScreenHe
       {onBack && (
         <IconButton icon="chevron-back" label="Back" onPress={onBack} style={styles.back} />
       )}
-      <View style={styles.titles}>
+      <View style={[styles.titles, onBack && styles.compactTitles]}>
         <Text
           role="heading"
           variant={onBack ? 'section' : 'title'}
@@ -52,5 +52,6 @@ const styles = StyleSheet.create({
     paddingBottom: space.sm,
   },
   back: { marginLeft: -space.md, marginRight: -space.sm },
-  titles: { flex: 1, justifyContent: 'center', minHeight: sizes.control },
+  titles: { flex: 1 },
+  compactTitles: { justifyContent: 'center', minHeight: sizes.control },
 });

@@ -1,5 +1,4 @@
-import { openNewTest } from '@/components/shell/navigation';
-import { Button } from '@/components/ui/Button';
+import { StartTestButton } from '@/components/tests/StartTestButton';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { Segments } from '@/components/ui/Segments';
@@ -48,7 +47,7 @@ export function Zones() {
           title="Complete a test to see zones"
           message="Zones are calculated from the thresholds of your latest test."
         >
-          <Button label="Start a step test" onPress={openNewTest} />
+          <StartTestButton />
         </EmptyState>
       )}
     </Screen>

@@ -1,7 +1,7 @@
-import { isLt1BelowLt2, type ZoneSystem } from '@millimole/physiology';
+import type { ZoneSystem } from '@millimole/physiology';
 import type { StepTest, TestResults } from '@/db/schemas';
 import { SPORT_LABELS, ZONE_SYSTEM_LABELS } from '../labels';
-import { isFound } from '../thresholds';
+import { areThresholdsReversed } from '../thresholds';
 import { buildZoneTable } from '../zones/zoneTable';
 import { escapeText, quoteText } from './markdownSyntax';
 import {
@@ -28,10 +28,7 @@ function buildStepsSection(test: StepTest): string[] {
 
 function buildThresholdsSection(test: StepTest, results: TestResults): string[] {
   const blocks = ['### Thresholds', formatThresholdTable(test, results)];
-  const { LT1: lt1, LT2: lt2 } = results;
-  if (isFound(lt1) && isFound(lt2) && !isLt1BelowLt2(test.unit, lt1.intensity, lt2.intensity)) {
-    blocks.push('**Warning:** LT1 not below LT2.');
-  }
+  if (areThresholdsReversed(test, results)) blocks.push('**Warning:** LT1 not below LT2.');
   return blocks;
 }
 
