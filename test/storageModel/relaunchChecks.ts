@@ -1,5 +1,6 @@
 import { detectThreshold } from '@millimole/physiology';
 import isEqual from 'lodash/isEqual';
+import omit from 'lodash/omit';
 import { expect } from 'vitest';
 import type { AllRecords } from '@/db/schemas';
 import { getModelRecords, NEW_STEP, type Model, type ModelTest } from './model';
@@ -19,6 +20,19 @@ export function expectCurrentResults({ tests, results }: AllRecords): void {
   }
 }
 
+/** Overrides and drafts have their own storage keys, so a kill can leave them a write behind. */
+function omitOtherKeys(test: ModelTest | undefined) {
+  return omit(test, 'overrides', 'drafts');
+}
+
+/** While a single edit of a test is not stored, it has not removed a draft or an override. */
+function expectTestWrittenFirst(
+  test: ModelTest,
+  [saved, edited]: readonly (ModelTest | undefined)[],
+): void {
+  if (!isEqual(omitOtherKeys(test), omitOtherKeys(edited))) expect(test).toEqual(saved);
+}
+
 function expectTestWithinVersions(
   test: ModelTest,
   versions: readonly (ModelTest | undefined)[],
@@ -26,6 +40,7 @@ function expectTestWithinVersions(
 ): void {
   expect(versions.map((version) => version?.overrides ?? {})).toContainEqual(test.overrides);
   if (versions.every((version) => isEqual(version, versions[0]))) expect(test).toEqual(versions[0]);
+  if (versions.length === 2) expectTestWrittenFirst(test, versions);
   const textsOfStoredSteps = test.steps.flatMap((step) => savedDraftTexts.get(step.id) ?? []);
   expect(textsOfStoredSteps).not.toContain(test.drafts[NEW_STEP]);
 }
@@ -48,16 +63,12 @@ export function expectWithinHistory(
   for (const athleteId of athleteIds) {
     const { tests, pins } = getModelRecords(actual, athleteId);
     const testLists = history.map((model) => getModelRecords(model, athleteId).tests);
-    expect(testLists.map(omitOtherKeys)).toContainEqual(omitOtherKeys(tests));
+    const expectedLists = testLists.map((list) => list.map(omitOtherKeys));
+    expect(expectedLists).toContainEqual(tests.map(omitOtherKeys));
     expect(tests.map((test) => test.id)).toEqual(expect.arrayContaining(Object.values(pins)));
     for (const test of tests) {
       const versions = testLists.map((list) => list.find(({ id }) => id === test.id));
       expectTestWithinVersions(test, versions, savedDraftTexts);
     }
   }
-}
-
-/** Overrides and drafts have their own storage keys, so a kill can leave them a write behind. */
-function omitOtherKeys(tests: readonly ModelTest[]) {
-  return tests.map(({ overrides: _overrides, drafts: _drafts, ...test }) => test);
 }

@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import times from 'lodash/times';
 import { beforeAll, expect, it, vi } from 'vitest';
 import { buildAthlete, buildRecords, buildTest, TYPICAL_STEPS } from '../builders';
 import { serializeRecords } from '../serializeRecords';
@@ -41,6 +42,28 @@ const eventArbitrary: fc.Arbitrary<SimulationEvent> = fc.oneof(
   { weight: 1, arbitrary: fc.constant({ type: 'deleteAllData' }) },
 );
 
+/** Saves one command, then kills the app partway through saving a second on the same test. */
+const interruptedSaveArbitrary = fc
+  .record({
+    savedName: fc.constantFrom('typeDraft', 'setOverride', 'pinReference'),
+    command: commandArbitrary,
+    writeCount: fc.integer({ min: 1, max: 2 }),
+  })
+  .map(({ savedName, command, writeCount }): SimulationEvent[] => [
+    { ...command, name: savedName },
+    { type: 'recoverFromFailures' },
+    command,
+    { type: 'settleCalls', outcomes: times(writeCount, () => 'success') },
+    { type: 'killAndRelaunch' },
+  ]);
+
+const eventsArbitrary = fc
+  .array(fc.oneof({ weight: 15, arbitrary: eventArbitrary }, interruptedSaveArbitrary), {
+    maxLength: 150,
+    size: 'max',
+  })
+  .map((events) => events.flat());
+
 const athletes = [buildAthlete(), buildAthlete({ name: 'Athlete B' })];
 const tests = athletes.flatMap(({ id: athleteId }) => [
   buildTest({ athleteId }),
@@ -76,7 +99,6 @@ it(
   'relaunches with everything reported as saved, under random failures and kills',
   { timeout: NO_TIMEOUT },
   async () => {
-    const eventsArbitrary = fc.array(eventArbitrary, { maxLength: 200, size: 'max' });
     const property = fc.asyncProperty(fc.boolean(), eventsArbitrary, runEvents);
     await fc.assert(property, { numRuns: RUN_COUNT });
   },

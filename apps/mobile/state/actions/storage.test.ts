@@ -141,6 +141,7 @@ describe('deleteAllData', () => {
   it('stores the loaded records again after a partial failure', async () => {
     const entries = buildEntries({ athletes: [athleteA] });
     const { actions, storage } = await openLog(entries);
+    await flushSaves();
     vi.spyOn(storage, 'clear').mockImplementationOnce(async () => {
       await storage.remove('athletes');
       throw new Error('Removal failed');
