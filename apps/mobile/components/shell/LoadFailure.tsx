@@ -6,7 +6,7 @@ import { useLogActions } from '@/state/LogProvider';
 const FAILURES = {
   readFailed: {
     title: 'Could not read your data',
-    message: 'Nothing was changed. Try again, or restart the phone if this keeps happening.',
+    message: 'Nothing was changed. Retry, or close Millimole and open it again.',
   },
   newerFormat: {
     title: 'Update Millimole to open your data',
