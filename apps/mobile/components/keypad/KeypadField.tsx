@@ -1,5 +1,5 @@
 import { useEffect, useRef } from 'react';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { StyleSheet, TextInput, View, type TextInputKeyPressEvent } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import type { FieldName } from '@/lib/keypad/fields';
 import type { KeypadEvent } from '@/lib/keypad/keypadState';
@@ -22,20 +22,28 @@ interface KeypadFieldProps {
   isEditable: boolean;
   isActive: boolean;
   isTextSelected: boolean;
-  /** The cursor arrived by itself, so a habitual Tab must not move it on. */
-  ignoresTab: boolean;
   send: (event: KeypadEvent) => void;
-  onEnter: (() => void) | undefined;
+  /** When set, Enter calls it and Tab leaves the fields. Otherwise both act as "Next". */
+  onSubmit: (() => void) | undefined;
 }
 
 /** A metric tile whose whole area is a text input that never opens the system keyboard. */
 export function KeypadField(props: KeypadFieldProps) {
-  const { name, text, caption, error, isEditable, isActive, isTextSelected, send } = props;
+  const { name, text, caption, error, isEditable, isActive, isTextSelected, send, onSubmit } =
+    props;
   const input = useRef<TextInput>(null);
 
   useEffect(() => {
     if (isActive) input.current?.focus();
   }, [isActive]);
+
+  function handleTab(event: TextInputKeyPressEvent) {
+    const { nativeEvent } = event;
+    const isShiftPressed = 'shiftKey' in nativeEvent && nativeEvent.shiftKey;
+    if (nativeEvent.key !== 'Tab' || isShiftPressed || !isActive || onSubmit) return;
+    event.preventDefault();
+    send({ type: 'next' });
+  }
 
   return (
     <View style={[styles.tile, isActive && styles.active, error !== undefined && styles.invalid]}>
@@ -48,7 +56,7 @@ export function KeypadField(props: KeypadFieldProps) {
         selection={
           isActive ? { start: isTextSelected ? 0 : text.length, end: text.length } : undefined
         }
-        selectTextOnFocus={!isActive}
+        selectTextOnFocus={!isActive && text !== ''}
         inputMode="none"
         autoComplete="off"
         autoCorrect={false}
@@ -65,12 +73,8 @@ export function KeypadField(props: KeypadFieldProps) {
           if (isEditable && !isActive) send({ type: 'focus', field: name });
         }}
         onChangeText={(newText) => send({ type: 'text', field: name, text: newText })}
-        onKeyPress={(event) => {
-          if (event.nativeEvent.key !== 'Tab' || !props.ignoresTab) return;
-          event.preventDefault();
-          send({ type: 'next' });
-        }}
-        onSubmitEditing={props.onEnter}
+        onKeyPress={handleTab}
+        onSubmitEditing={onSubmit ?? (() => send({ type: 'next' }))}
       />
       <View aria-hidden style={styles.captions}>
         <Text

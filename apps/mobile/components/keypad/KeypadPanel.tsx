@@ -60,12 +60,7 @@ export function KeypadPanel({
   readOnlyTexts,
 }: KeypadPanelProps) {
   const errors = findVisibleErrors(config, state);
-
-  function handleEnter() {
-    const isLastField = state.activeField === config.editableFields.at(-1);
-    if (isLastField && !state.hasAutoAdvanced) onSubmit();
-    else send({ type: 'next' });
-  }
+  const isAtEnd = state.activeField === config.editableFields.at(-1) && !state.hasAutoAdvanced;
 
   return (
     <View style={styles.panel}>
@@ -82,9 +77,8 @@ export function KeypadPanel({
               isEditable={config.editableFields.includes(name)}
               isActive={isActive}
               isTextSelected={isActive && state.isTextSelected}
-              ignoresTab={isActive && state.hasAutoAdvanced}
               send={send}
-              onEnter={isActive ? handleEnter : undefined}
+              onSubmit={isActive && isAtEnd ? onSubmit : undefined}
             />
           );
         })}

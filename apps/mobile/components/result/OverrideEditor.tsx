@@ -1,7 +1,7 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { KeypadChart } from '@/components/keypad/KeypadChart';
 import { KeypadPanel, type PanelMessage } from '@/components/keypad/KeypadPanel';
-import { returnToTest } from '@/components/shell/navigation';
+import { goBack } from '@/components/shell/navigation';
 import { ActionPair } from '@/components/ui/ActionPair';
 import { DiscardGuard } from '@/components/ui/DiscardGuard';
 import { Screen } from '@/components/ui/Screen';
@@ -39,6 +39,11 @@ export function OverrideEditor({ test, initialKind }: OverrideEditorProps) {
     return intensity === null ? [] : { kind, intensity, manual };
   });
 
+  // An effect, so that a double tap on Save closes one screen.
+  useEffect(() => {
+    if (isSaved) goBack();
+  }, [isSaved]);
+
   function saveOverrides() {
     const overrides = [];
     for (const kind of kindsToSave) {
@@ -52,14 +57,13 @@ export function OverrideEditor({ test, initialKind }: OverrideEditorProps) {
     }
     for (const { kind, value } of overrides) setOverride(test.id, kind, value);
     setIsSaved(true);
-    returnToTest(test.id);
   }
 
   return (
     <Screen
       title="Manual override"
       subtitle={describeTest(test)}
-      onBack={() => returnToTest(test.id)}
+      onBack={goBack}
       footer={
         <ActionPair
           secondary={{

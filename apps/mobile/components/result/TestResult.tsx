@@ -1,5 +1,6 @@
-import { router } from 'expo-router';
-import { StyleSheet, View } from 'react-native';
+import { router, useFocusEffect } from 'expo-router';
+import { useCallback, useRef } from 'react';
+import { StyleSheet, View, type ScrollView } from 'react-native';
 import { goBack, openOverride, openTestDetails } from '@/components/shell/navigation';
 import { ActionPair } from '@/components/ui/ActionPair';
 import { Button } from '@/components/ui/Button';
@@ -9,6 +10,7 @@ import { Screen } from '@/components/ui/Screen';
 import { THRESHOLD_KINDS, type StepTest } from '@/db/schemas';
 import { formatLactate, joinDetails } from '@/lib/format';
 import { describeTest } from '@/lib/labels';
+import { areThresholdsReversed } from '@/lib/thresholds';
 import { useLog, useLogActions } from '@/state/LogProvider';
 import { selectTestResults } from '@/state/selectors';
 import { space } from '@/theme';
@@ -23,6 +25,17 @@ export function TestResult({ test, reopenTest }: { test: StepTest; reopenTest: (
   const { pinReference } = useLogActions();
   const resultList = THRESHOLD_KINDS.flatMap((kind) => results[kind] ?? []);
 
+  // Overrides and methods are chosen at the foot of the screen, but their outcome shows at the top.
+  const scrollViewRef = useRef<ScrollView>(null);
+  useFocusEffect(
+    useCallback(() => {
+      const needsAttention =
+        areThresholdsReversed(test, results) ||
+        Object.values(results).some(({ manual, error }) => manual || error !== null);
+      if (needsAttention) scrollViewRef.current?.scrollTo({ y: 0 });
+    }, [test, results]),
+  );
+
   function pinAndOpenZones() {
     pinReference(test.id);
     router.dismissTo('/zones');
@@ -33,6 +46,7 @@ export function TestResult({ test, reopenTest }: { test: StepTest; reopenTest: (
       title="Test result"
       subtitle={describeTest(test)}
       onBack={goBack}
+      scrollViewRef={scrollViewRef}
       headerAction={
         <Button
           label="Export"

@@ -1,5 +1,5 @@
 import { BottomTabBarHeightContext } from 'expo-router/js-tabs';
-import { use, type ReactNode } from 'react';
+import { use, type ReactNode, type Ref } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { sizes, space } from '@/theme';
@@ -9,13 +9,20 @@ import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 interface ScreenProps extends ScreenHeaderProps {
   /** Pass false when `children` scroll by themselves, as a list does. */
   scrolls?: boolean;
+  scrollViewRef?: Ref<ScrollView>;
   /** Docked at the bottom. */
   footer?: ReactNode;
   children: ReactNode;
 }
 
 /** The frame of every screen. The root layout handles the top inset and the system keyboard. */
-export function Screen({ scrolls = true, footer, children, ...header }: ScreenProps) {
+export function Screen({
+  scrolls = true,
+  scrollViewRef,
+  footer,
+  children,
+  ...header
+}: ScreenProps) {
   const insets = useSafeAreaInsets();
   const hasTabBar = use(BottomTabBarHeightContext) !== undefined;
   // A large title scrolls away to leave room; a header with a back button stays.
@@ -25,6 +32,7 @@ export function Screen({ scrolls = true, footer, children, ...header }: ScreenPr
       {!isHeaderScrolling && <ScreenHeader {...header} />}
       {scrolls ? (
         <ScrollView
+          ref={scrollViewRef}
           alwaysBounceVertical={false}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.scrollContainer}
