@@ -14,6 +14,8 @@ export const colors = {
   inverse: '#0a0a0a',
   accent: '#ef6f4f',
   accentPressed: '#f48f75',
+  /** Translucent, because Android paints it unchanged behind selected text. */
+  selection: '#ef6f4f99',
   heartRate: '#7dd3fc',
   LT1: '#4ade80',
   LT2: '#c4b5fd',

@@ -50,6 +50,7 @@ test('New test and its discard dialog are accessible', async ({ app }) => {
   await app.launchWithRecords({ athletes: ATHLETES });
   await app.tapButton('Start a step test');
   await app.chooseRadio('Running');
+  await app.fillFields({ 'Start intensity': '530' });
   await app.tapButton('How to run a step test');
   await expectAccessiblePage(app.getText(/unwell/));
   await app.tapButton('Back');

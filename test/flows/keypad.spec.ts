@@ -1,4 +1,4 @@
-import type { AppDriver } from './support/AppDriver';
+import { getCenter, type AppDriver } from './support/AppDriver';
 import { expect, test } from './support/fixtures';
 import { buildDraft, buildRunningTest } from './support/samples';
 import { addStep, expectSteps, getStepRow, tapKeys } from './support/steps';
@@ -161,4 +161,20 @@ test('an impossible or ambiguous pace gets a message and stays as typed', async 
     await expect(app.getAlert(/seconds/i)).toBeVisible();
     await app.expectFields({ Intensity: text });
   }
+});
+
+test('a key touched while another is held is not dropped', async ({ app, page }) => {
+  await app.launchOnNewStep(buildDraft(1));
+  await app.tapButton('Next');
+  const digitTouch = { id: 0, ...(await getCenter(app.getButton('2'))) };
+  const pointTouch = { id: 1, ...(await getCenter(app.getButton('Decimal point'))) };
+  const session = await page.context().newCDPSession(page);
+  const method = 'Input.dispatchTouchEvent';
+  await session.send(method, { type: 'touchStart', touchPoints: [digitTouch] });
+  await session.send(method, { type: 'touchStart', touchPoints: [digitTouch, pointTouch] });
+  await session.send(method, { type: 'touchEnd', touchPoints: [digitTouch] });
+  await session.send(method, { type: 'touchEnd', touchPoints: [pointTouch] });
+  await tapKeys(app, '4');
+
+  await app.expectFields({ Lactate: '2.4' });
 });

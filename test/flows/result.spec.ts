@@ -93,3 +93,11 @@ test('changing the default methods leaves existing tests alone', async ({ app })
   await app.relaunchApp();
   await expect(getTestRows(app)).toContainText('LT1 214 W · LT2 258 W');
 });
+
+test("a complete test's readings show without editing it", async ({ app, page }) => {
+  await app.launchOnTest(buildCyclingTest());
+
+  await expect(
+    page.getByRole('group', { name: 'Step 6 · 300 W · 180 bpm · 6.0 mmol/L' }),
+  ).toBeVisible();
+});

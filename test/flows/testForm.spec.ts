@@ -126,3 +126,29 @@ test('a test holds at most 30 steps', async ({ app }) => {
   await expect(app.getText(/30 steps/)).toBeVisible();
   await expect(app.getButton('Add step')).toBeDisabled();
 });
+
+test('changing the unit keeps what was typed', async ({ app }) => {
+  const texts = { 'Start intensity': '10', Increment: '1', 'Step duration': '3' };
+  await app.launchWithRecords({}, '/tests/new');
+  await app.chooseRadio('Running');
+  await app.fillFields(texts);
+  await app.chooseRadio('km/h');
+
+  await app.expectFields(texts);
+});
+
+test('the date of an open form follows the clock past midnight', async ({ app, page }) => {
+  await page.clock.install({ time: '2024-05-10T22:00:00Z' });
+  await app.launchWithRecords({}, '/tests/new');
+  await page.clock.fastForward('09:00:00');
+
+  await expect(page.getByLabel('Date')).toHaveValue('2024-05-11');
+});
+
+test('a new test is refused when the log is full', async ({ app }) => {
+  const tests = Array.from({ length: 480 }, () => buildCyclingTest({ notes: 'n'.repeat(2000) }));
+  await app.launchWithRecords({ tests }, '/tests/new');
+  await app.tapButton('Save');
+
+  await expect(app.getAlert('No room for another test')).toBeVisible();
+});

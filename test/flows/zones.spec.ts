@@ -4,6 +4,7 @@ import type { AppDriver } from './support/AppDriver';
 import { expect, test } from './support/fixtures';
 import {
   buildCyclingTest,
+  buildPowerSteps,
   buildReversedTest,
   buildRunningTest,
   buildStoppedEarlyTest,
@@ -28,7 +29,7 @@ test('the 7-zone system takes its fractions of LT2', async ({ app }) => {
     /A3.*220–248 W.*136–153 bpm/,
     /AT.*248–275 W.*153–170 bpm/,
     /VO2.*275–294 W/,
-    /LT.*294–316 W.*lactate tolerance/i,
+    /LT.*lactate tolerance.*294–316 W/i,
     /Sprint.*above 316 W/,
   ]);
 });
@@ -108,4 +109,18 @@ test('with LT1 not below LT2, only the 7-zone system gives zones', async ({ app 
 
   await app.chooseRadio('7-zone');
   await expect(getZoneRows(app)).toHaveCount(7);
+});
+
+test('zones from a test with a questionable reading lead to that reading', async ({ app }) => {
+  const steps = buildPowerSteps([1.0, 1.1, 14, 2.1, 3.6, 6.0]);
+  await launchOnZones(app, 'three', buildCyclingTest({ steps, lt2Method: 'obla4' }));
+  await app.tapButton('Review');
+
+  await expect(app.getAlert('Check step 3')).toBeVisible();
+});
+
+test('zones from a test that stopped early carry a warning', async ({ app }) => {
+  await launchOnZones(app, 'three', buildStoppedEarlyTest({ lt2Method: 'modDmax' }));
+
+  await expect(app.getAlert('zones may be low')).toBeVisible();
 });

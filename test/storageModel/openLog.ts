@@ -17,7 +17,7 @@ export type TestLog = Awaited<ReturnType<typeof openLog>>;
 /** Loads a log from a copy of `entries`. */
 export async function openLog(entries: Record<string, string> = {}) {
   const log = createTestLog(createMemoryStorage(entries));
-  await log.actions.load();
+  await log.actions.loadLog();
   return log;
 }
 

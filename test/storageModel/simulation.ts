@@ -46,7 +46,7 @@ function launchApp(
   const context: CommandContext = { actions, model, deletedStep: null, savedDraftTexts };
   /** Every model since the last one that was reported as saved. */
   let history = [structuredClone(model)];
-  void actions.load();
+  void actions.loadLog();
 
   function isIdle(): boolean {
     return !storage.hasPendingCalls() && vi.getTimerCount() === 0;
@@ -68,7 +68,7 @@ function launchApp(
 
   async function runCommand(command: UserCommand, choice: number): Promise<void> {
     if (getState().loadStatus === 'ready') command(context, choice);
-    else void actions.load();
+    else void actions.loadLog();
     await compareWithModel();
   }
 
@@ -110,7 +110,7 @@ function launchApp(
     settleAllCalls,
     async recoverFromFailures() {
       await settleAllCalls();
-      if (getState().loadStatus === 'readFailed') void actions.load();
+      if (getState().loadStatus === 'readFailed') void actions.loadLog();
       if (getState().hasSaveFailed) actions.retrySave();
       await settleAllCalls();
       expect(getState()).toMatchObject({ loadStatus: 'ready', hasSaveFailed: false });

@@ -13,7 +13,7 @@ import { StorageBanners } from '@/components/shell/StorageBanners';
 import { useLog } from '@/state/LogProvider';
 import { colors, fonts } from '@/theme';
 
-export const unstable_settings = { screenErrorBoundary: CrashScreen };
+export const unstable_settings = { anchor: '(tabs)', screenErrorBoundary: CrashScreen };
 
 const FONT_FILES = {
   [fonts.regular]: Inter_400Regular,

@@ -5,7 +5,7 @@ import { TestPickerScreen } from '@/components/export/TestPickerScreen';
 import { useAthleteLog } from '@/components/export/useAthleteLog';
 import { TestRoute } from '@/components/shell/TestRoute';
 
-/** `?testId=…` exports that test, `?scope=single` asks for a test, and no parameter exports all. */
+/** `?testId=…` exports that test, `?scope=single` asks for a test, and anything else exports all. */
 export default function ExportRoute() {
   const { testId, scope } = useLocalSearchParams<{ testId?: string; scope?: string }>();
   const log = useAthleteLog();

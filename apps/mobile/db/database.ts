@@ -13,7 +13,7 @@ import type { KeyValueStorage } from './storage';
 import { createValueWriter } from './valueWriter';
 
 /** About 900 tests of eight steps. The rest of `MAX_VALUE_BYTES` is for edits to those tests. */
-export const NEW_TEST_LIMIT_BYTES = 1_600_000;
+const NEW_TEST_LIMIT_BYTES = 1_600_000;
 
 export interface Snapshot {
   athletes: Athlete[];

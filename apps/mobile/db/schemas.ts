@@ -114,7 +114,7 @@ export const thresholdResultSchema = v.pipe(
 );
 
 /** The unsaved text of the step editor. A test has at most one draft per `stepId`. */
-export const stepDraftSchema = v.object({
+const stepDraftSchema = v.object({
   testId: idSchema,
   /** Null for a step that is not in the test yet. */
   stepId: v.nullable(idSchema),

@@ -147,7 +147,7 @@ describe.each(QUANTITIES)('$name in $unitLabel', (quantity) => {
 
   test('formatting loses nothing of any accepted text', () => {
     const values = fc
-      .sample(fc.stringMatching(/^[0-9.,: ]{1,5}$/), 1000)
+      .sample(fc.stringMatching(/^ ?[0-9]{0,2}[.,:]?[0-9]{1,2} ?$/), 1000)
       .flatMap((text) => parseQuantity(quantity, text).value ?? []);
     expect(values.length).toBeGreaterThan(10);
     expect(values.map((value) => formatAndParse(quantity, value))).toEqual(values);

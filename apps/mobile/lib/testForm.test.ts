@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { buildAthlete, buildTest } from '../../../test/builders';
-import { getLastProtocol, getNewTestTexts, getTestTexts, parseTestForm } from './testForm';
+import { getNewTestTexts, getTestTexts, parseTestForm } from './testForm';
 
 const TODAY = '2024-05-12';
 const treadmillTest = buildTest({
@@ -37,7 +37,12 @@ describe('a new test', () => {
   });
 
   test('does not take the protocol of another unit', () => {
-    expect(getLastProtocol([treadmillTest], 'running', 'secPerKm').startIntensity).toBe('');
+    expect(
+      getNewTestTexts(buildAthlete(), [treadmillTest], TODAY, {
+        sport: 'running',
+        entryUnit: 'secPerKm',
+      }).startIntensity,
+    ).toBe('');
   });
 
   test("takes the athlete's mass", () => {

@@ -51,7 +51,7 @@ function formatProtocol(test: StepTest): ProtocolTexts {
 }
 
 /** The protocol of the first of `tests`, which are newest first, in `sport` and `entryUnit`. */
-export function getLastProtocol(
+function getLastProtocol(
   tests: readonly StepTest[],
   sport: Sport,
   entryUnit?: EntryUnit,
@@ -73,9 +73,10 @@ export function getNewTestTexts(
   athlete: Athlete,
   tests: readonly StepTest[],
   today: string,
+  { sport = athlete.sport, entryUnit }: Partial<ProtocolTexts> = {},
 ): TestFormTexts {
   return {
-    ...getLastProtocol(tests, athlete.sport),
+    ...getLastProtocol(tests, sport, entryUnit),
     date: today,
     restingLactate: '',
     massKg: formatOptionalValue(BODY_MASS, athlete.massKg),

@@ -1,4 +1,4 @@
-import { isLt1BelowLt2 } from '@millimole/physiology';
+import { hasReachedObla, isLt1BelowLt2 } from '@millimole/physiology';
 import {
   THRESHOLD_KINDS,
   type StepTest,
@@ -21,6 +21,11 @@ export function listFoundThresholds(results: TestResults): FoundThreshold[] {
 /** Returns true when both thresholds exist and LT1 is not the easier one. */
 export function areThresholdsReversed(test: StepTest, { LT1, LT2 }: TestResults): boolean {
   return isFound(LT1) && isFound(LT2) && !isLt1BelowLt2(test.unit, LT1.intensity, LT2.intensity);
+}
+
+/** A test that stopped below 4.0 mmol/L tends to give a detected LT2 that is too low. */
+export function mayUnderestimateLt2(test: StepTest, results: TestResults): boolean {
+  return !hasReachedObla(test) && !results.LT2?.manual;
 }
 
 /** "LT1 210 W · LT2 265 W". */

@@ -17,7 +17,7 @@ export function LogProvider({ storage, sharing, children }: LogProviderProps) {
   const [log] = useState(() => createLog({ storage, sharing, getNow: () => new Date() }));
 
   useEffect(() => {
-    void log.actions.load();
+    void log.actions.loadLog();
   }, [log]);
 
   // A share target may read a file after the sheet closes, so exports are removed a launch later.

@@ -15,12 +15,7 @@ import {
   testOfB,
 } from '../../../test/storageModel/sampleStore';
 import { buildManualResult } from './results';
-import {
-  selectActiveAthlete,
-  selectFirstStepDraft,
-  selectTestResults,
-  selectTests,
-} from './selectors';
+import { selectActiveAthlete, selectStepDrafts, selectTestResults, selectTests } from './selectors';
 
 setUpLogTests();
 
@@ -67,7 +62,7 @@ describe('repairs after a kill', () => {
     ['a deleted step', buildStepDraft({ testId: draftTest.id, stepId: createId() })],
   ])('drops the step draft of %s', async (_owner, draft) => {
     const { getState } = await openLog(buildEntries({ stepDrafts: [draft] }));
-    expect(selectFirstStepDraft(getState(), draft.testId)).toBeUndefined();
+    expect(selectStepDrafts(getState(), draft.testId)).toEqual([]);
   });
 });
 

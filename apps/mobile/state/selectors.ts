@@ -66,7 +66,7 @@ export function selectStepDraft(
   return stepDrafts.find((draft) => draft.testId === testId && draft.stepId === stepId);
 }
 
-/** The test's most recently edited draft. */
-export function selectFirstStepDraft(state: LogState, testId: string): StepDraft | undefined {
-  return selectActiveRecords(state).stepDrafts.find((draft) => draft.testId === testId);
+/** Most recently edited first. Returns a new array, so subscribe to it with `useShallow`. */
+export function selectStepDrafts(state: LogState, testId: string): StepDraft[] {
+  return selectActiveRecords(state).stepDrafts.filter((draft) => draft.testId === testId);
 }

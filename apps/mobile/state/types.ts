@@ -34,7 +34,7 @@ export interface Override {
 
 export interface StorageActions {
   /** Also the retry after 'readFailed'. Never rejects. */
-  load(): Promise<void>;
+  loadLog(): Promise<void>;
   retrySave(): void;
   dismissUnreadableRecords(): void;
   /** Includes unsaved edits. Rejects if any athlete's records cannot be read. */

@@ -72,7 +72,7 @@ export function removeStepDrafts(
   return setActiveRecords(state, { stepDrafts: remainingDrafts });
 }
 
-/** Ends the chance to undo a deletion from the test with `testId`. */
+/** Clears `deletedStep` if it belongs to the test with `testId`. */
 export function clearDeletedStep(state: LogState, testId: string): LogState {
   return state.deletedStep?.testId === testId ? { ...state, deletedStep: null } : state;
 }

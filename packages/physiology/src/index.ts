@@ -21,5 +21,5 @@ export type {
 export { buildZones } from './zones/buildZones';
 export type { Zone, ZoneFailure } from './zones/buildZones';
 export { measureZone } from './zones/measureZone';
-export { ZONE_SYSTEMS } from './zones/systems';
+export { usesAnchor, ZONE_SYSTEMS } from './zones/systems';
 export type { ZoneLabel, ZoneSystem } from './zones/systems';

@@ -1,1 +1,5 @@
-export { Zones as default } from '@/components/zones/Zones';
+import { ZonesScreen } from '@/components/zones/ZonesScreen';
+
+export default function ZonesRoute() {
+  return <ZonesScreen />;
+}

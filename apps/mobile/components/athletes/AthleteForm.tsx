@@ -34,7 +34,7 @@ export function AthleteForm({
   children,
   ...header
 }: AthleteFormProps) {
-  const form = useForm(formatAthleteTexts(initialProfile), parseAthleteForm);
+  const form = useForm(() => formatAthleteTexts(initialProfile), parseAthleteForm);
   return (
     <Screen {...header} footer={<Button label="Save" onPress={() => form.submitForm(onSave)} />}>
       {introduction}

@@ -40,7 +40,7 @@ function Curve({ size }: { size: Size }) {
   );
 }
 
-/** Takes only spare height, so it gives way to the form on a small phone or above a keyboard. */
+/** Takes only spare height, so it collapses on a small phone or above a keyboard. */
 export function CurveIllustration() {
   return (
     <ChartFrame style={styles.frame}>

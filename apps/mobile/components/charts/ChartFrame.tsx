@@ -9,7 +9,7 @@ interface ChartFrameProps {
   children: (size: Size) => ReactNode;
 }
 
-/** Measures the room for a chart, and renders `children` once it is known. */
+/** Measures a chart's available size, and renders `children` once it is known. */
 export function ChartFrame({ style, children }: ChartFrameProps) {
   const [size, setSize] = useState<Size | null>(null);
   return (

@@ -91,7 +91,7 @@ export function LactateChart({ size, ...data }: LactateChartData & { size: Size 
         </>
       )}
       <ThresholdMarkers area={area} markers={layout.markers} />
-      <ChartLine path={layout.curvePath} color="accent" faint={hasFittedCurve} />
+      {!hasFittedCurve && <ChartLine path={layout.curvePath} color="accent" />}
       {layout.guides.length > 0 && <MethodGuides area={area} guides={layout.guides} />}
       <ChartLine path={layout.pendingPath} color="accent" dashed />
       <ChartPoints points={readings.filter(({ excluded }) => excluded)} color="accent" hollow />

@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
@@ -14,30 +15,55 @@ const KEY_ROWS = [
   ['.', '0', BACKSPACE],
 ];
 
-const ROW_HEIGHTS = { compact: sizes.minTarget, regular: 58 };
+const ROW_SIZES = {
+  compact: { rowHeight: sizes.minTarget, rowGap: space.xs },
+  regular: { rowHeight: 58, rowGap: space.sm },
+};
 
-export function Keypad({ send }: { send: (event: KeypadEvent) => void }) {
-  const rowHeight = ROW_HEIGHTS[useSizeClass()];
+interface KeypadProps {
+  sendEvent: (event: KeypadEvent) => void;
+}
+
+/**
+ * React Native has one touch responder, so `onPress` misses a key touched while another is still
+ * held, which turns 2.4 into 24. Touch events reach every key. `onPress` serves the other inputs:
+ * screen readers, keyboards and pointers.
+ */
+function Key({ name, sendEvent }: KeypadProps & { name: string }) {
+  const isTouchedRef = useRef(false);
+  const event: KeypadEvent =
+    name === BACKSPACE ? { type: 'backspace' } : { type: 'key', character: name };
   return (
-    <View style={styles.keypad}>
+    <Pressable
+      role="button"
+      aria-label={name === '.' ? 'Decimal point' : name}
+      onTouchStart={() => {
+        isTouchedRef.current = true;
+      }}
+      onTouchEnd={() => sendEvent(event)}
+      onPress={() => {
+        if (!isTouchedRef.current) sendEvent(event);
+        isTouchedRef.current = false;
+      }}
+      style={({ pressed }) => [styles.key, pressed && styles.pressedKey]}
+    >
+      {name === BACKSPACE ? (
+        <Icon name="backspace-outline" size={28} />
+      ) : (
+        <Text variant="key">{name}</Text>
+      )}
+    </Pressable>
+  );
+}
+
+export function Keypad({ sendEvent }: KeypadProps) {
+  const { rowHeight, rowGap } = ROW_SIZES[useSizeClass()];
+  return (
+    <View style={{ rowGap }}>
       {KEY_ROWS.map((keys) => (
         <View key={keys.join()} style={[styles.row, { height: rowHeight }]}>
           {keys.map((key) => (
-            <Pressable
-              key={key}
-              role="button"
-              aria-label={key === '.' ? 'Decimal point' : key}
-              onPress={() =>
-                send(key === BACKSPACE ? { type: 'backspace' } : { type: 'key', character: key })
-              }
-              style={({ pressed }) => [styles.key, pressed && styles.pressedKey]}
-            >
-              {key === BACKSPACE ? (
-                <Icon name="backspace-outline" size={28} />
-              ) : (
-                <Text variant="key">{key}</Text>
-              )}
-            </Pressable>
+            <Key key={key} name={key} sendEvent={sendEvent} />
           ))}
         </View>
       ))}
@@ -46,7 +72,6 @@ export function Keypad({ send }: { send: (event: KeypadEvent) => void }) {
 }
 
 const styles = StyleSheet.create({
-  keypad: { gap: space.sm },
   row: { flexDirection: 'row', gap: space.sm },
   key: {
     flex: 1,

@@ -31,5 +31,5 @@ export function KeypadChart({ data }: { data: LactateChartData }) {
 }
 
 const styles = StyleSheet.create({
-  frame: { flex: 1 },
+  frame: { flex: 1, maxHeight: 400 },
 });

@@ -22,33 +22,34 @@ interface KeypadFieldProps {
   isEditable: boolean;
   isActive: boolean;
   isTextSelected: boolean;
-  send: (event: KeypadEvent) => void;
+  sendEvent: (event: KeypadEvent) => void;
   /** When set, Enter calls it and Tab leaves the fields. Otherwise both act as "Next". */
   onSubmit: (() => void) | undefined;
 }
 
 /** A metric tile whose whole area is a text input that never opens the system keyboard. */
 export function KeypadField(props: KeypadFieldProps) {
-  const { name, text, caption, error, isEditable, isActive, isTextSelected, send, onSubmit } =
+  const { name, text, caption, error, isEditable, isActive, isTextSelected, sendEvent, onSubmit } =
     props;
-  const input = useRef<TextInput>(null);
+  const inputRef = useRef<TextInput>(null);
 
   useEffect(() => {
-    if (isActive) input.current?.focus();
+    if (isActive) inputRef.current?.focus();
   }, [isActive]);
 
+  /** Platforms that do not report Tab move the focus themselves. */
   function handleTab(event: TextInputKeyPressEvent) {
     const { nativeEvent } = event;
     const isShiftPressed = 'shiftKey' in nativeEvent && nativeEvent.shiftKey;
     if (nativeEvent.key !== 'Tab' || isShiftPressed || !isActive || onSubmit) return;
     event.preventDefault();
-    send({ type: 'next' });
+    sendEvent({ type: 'next' });
   }
 
   return (
     <View style={[styles.tile, isActive && styles.active, error !== undefined && styles.invalid]}>
       <TextInput
-        ref={input}
+        ref={inputRef}
         aria-label={FIELD_LABELS[name]}
         accessibilityHint={error ?? caption}
         value={text}
@@ -63,18 +64,22 @@ export function KeypadField(props: KeypadFieldProps) {
         allowFontScaling={false}
         blurOnSubmit={false}
         contextMenuHidden
-        selectionColor={colors.accent}
+        selectionColor={colors.selection}
+        cursorColor={colors.accent}
         style={[
           styles.input,
           text.length > MAX_LARGE_TEXT_LENGTH && styles.longText,
           !isEditable && styles.readOnlyText,
         ]}
         onFocus={() => {
-          if (isEditable && !isActive) send({ type: 'focus', field: name });
+          if (isEditable && !isActive) sendEvent({ type: 'focus', field: name });
         }}
-        onChangeText={(newText) => send({ type: 'text', field: name, text: newText })}
+        onPress={() => {
+          if (isActive) sendEvent({ type: 'focus', field: name });
+        }}
+        onChangeText={(newText) => sendEvent({ type: 'text', field: name, text: newText })}
         onKeyPress={handleTab}
-        onSubmitEditing={onSubmit ?? (() => send({ type: 'next' }))}
+        onSubmitEditing={onSubmit ?? (() => sendEvent({ type: 'next' }))}
       />
       <View aria-hidden style={styles.captions}>
         <Text
@@ -104,7 +109,7 @@ const styles = StyleSheet.create({
   active: { borderColor: colors.accent },
   invalid: { borderColor: colors.error, backgroundColor: colors.errorFill },
   input: {
-    height: 82,
+    height: 78,
     padding: 0,
     paddingLeft: space.sm,
     paddingBottom: 2,

@@ -21,10 +21,10 @@ export interface PanelMessage {
   text: string;
 }
 
-interface KeypadPanelProps {
+export interface KeypadPanelProps {
   config: KeypadConfig;
   state: KeypadState;
-  send: (event: KeypadEvent) => void;
+  sendEvent: (event: KeypadEvent) => void;
   /** Called for Enter in the last field. */
   onSubmit: () => void;
   /** Shown in place of the active field's hint. An error takes priority. */
@@ -54,7 +54,7 @@ function getHint({ entryUnit }: KeypadConfig, { activeField, texts }: KeypadStat
 export function KeypadPanel({
   config,
   state,
-  send,
+  sendEvent,
   onSubmit,
   message,
   readOnlyTexts,
@@ -77,7 +77,7 @@ export function KeypadPanel({
               isEditable={config.editableFields.includes(name)}
               isActive={isActive}
               isTextSelected={isActive && state.isTextSelected}
-              send={send}
+              sendEvent={sendEvent}
               onSubmit={isActive && isAtEnd ? onSubmit : undefined}
             />
           );
@@ -86,14 +86,13 @@ export function KeypadPanel({
       <View style={styles.message}>
         <FieldMessage {...(findErrorMessage(errors, state) ?? message ?? getHint(config, state))} />
       </View>
-      <Keypad send={send} />
+      <Keypad sendEvent={sendEvent} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  // The negative margin cancels the screen's padding, so the footer reads as the keypad's last row.
-  panel: { gap: space.xs, marginBottom: -space.md },
+  panel: { gap: space.xs },
   fields: { flexDirection: 'row', gap: space.sm },
   message: { minHeight: 2 * textVariants.small.lineHeight, justifyContent: 'center' },
 });

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
 import { ChartPoints } from '@/components/charts/ChartMarks';
-import { Text } from '@/components/ui/Text';
+import { FontScaleCap, Text } from '@/components/ui/Text';
 import { listSamples, type Series, type SeriesKey } from '@/lib/progress/series';
 import { space } from '@/theme';
 import { SERIES_SHAPES } from './seriesShapes';
@@ -28,30 +28,35 @@ export function SeriesLegend({ series }: { series: Series }) {
   const first = samples[0];
   const latest = samples.at(-1);
   return (
-    <View accessible style={styles.legend}>
-      <View style={styles.line}>
-        <Swatch seriesKey={series.key} />
-        <Text variant="label" color={series.key} style={styles.name}>
-          {series.name}
+    <FontScaleCap>
+      <View accessible style={styles.legend}>
+        <View style={styles.line}>
+          <Swatch seriesKey={series.key} />
+          <Text variant="label" color={series.key} style={styles.name}>
+            {series.name}
+          </Text>
+          {samples.some(({ manual }) => manual) && (
+            <>
+              <Swatch seriesKey={series.key} hollow />
+              <Text variant="label" color="muted">
+                Manual
+              </Text>
+            </>
+          )}
+        </View>
+        <Text variant="section" color={latest ? 'text' : 'muted'}>
+          {latest?.text ?? 'No values'}
         </Text>
-        {samples.some(({ manual }) => manual) && (
-          <>
-            <Swatch seriesKey={series.key} hollow />
-            <Text variant="label" color="muted">
-              Manual
-            </Text>
-          </>
+        {latest && latest !== series.samples.at(-1) && (
+          <Text variant="small" color="muted">
+            on {latest.date}
+          </Text>
+        )}
+        {first && first !== latest && (
+          <Text variant="small" color="muted">{`was ${first.text}\non ${first.date}`}</Text>
         )}
       </View>
-      <Text variant="section" color={latest ? 'text' : 'muted'}>
-        {latest?.text ?? 'No values'}
-      </Text>
-      {first && first !== latest && (
-        <Text variant="small" color="muted">
-          from {first.text}
-        </Text>
-      )}
-    </View>
+    </FontScaleCap>
   );
 }
 

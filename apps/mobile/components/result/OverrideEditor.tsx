@@ -1,10 +1,9 @@
 import { useEffect, useState } from 'react';
 import { KeypadChart } from '@/components/keypad/KeypadChart';
-import { KeypadPanel, type PanelMessage } from '@/components/keypad/KeypadPanel';
+import type { PanelMessage } from '@/components/keypad/KeypadPanel';
+import { KeypadScreen } from '@/components/keypad/KeypadScreen';
 import { goBack } from '@/components/shell/navigation';
-import { ActionPair } from '@/components/ui/ActionPair';
 import { DiscardGuard } from '@/components/ui/DiscardGuard';
-import { Screen } from '@/components/ui/Screen';
 import { Segments } from '@/components/ui/Segments';
 import { THRESHOLD_KINDS, type StepTest, type ThresholdKind } from '@/db/schemas';
 import { describeTest } from '@/lib/labels';
@@ -14,7 +13,7 @@ import { useOverrideForm } from './useOverrideForm';
 
 const OUTSIDE_TEST_MESSAGE: PanelMessage = {
   tone: 'info',
-  text: 'Outside the tested range. Add the heart rate there, and the zones keep theirs.',
+  text: 'Outside the tested range. For heart-rate zones, type the heart rate there too.',
 };
 
 interface OverrideEditorProps {
@@ -34,7 +33,7 @@ export function OverrideEditor({ test, initialKind }: OverrideEditorProps) {
   const changedKinds = THRESHOLD_KINDS.filter((kind) => forms[kind].isChanged);
   const kindsToSave = changedKinds.length > 0 ? changedKinds : [shownKind];
   const thresholds = THRESHOLD_KINDS.flatMap((kind) => {
-    const { intensity, isChanged } = forms[kind];
+    const { previewIntensity: intensity, isChanged } = forms[kind];
     const manual = isChanged || results[kind]?.manual === true;
     return intensity === null ? [] : { kind, intensity, manual };
   });
@@ -47,10 +46,10 @@ export function OverrideEditor({ test, initialKind }: OverrideEditorProps) {
   function saveOverrides() {
     const overrides = [];
     for (const kind of kindsToSave) {
-      const { result, send } = forms[kind];
+      const { result, sendEvent } = forms[kind];
       if ('errors' in result) {
         setShownKind(kind);
-        send({ type: 'saveRefused' });
+        sendEvent({ type: 'validationFailed' });
         return;
       }
       overrides.push({ kind, value: result.value });
@@ -60,20 +59,15 @@ export function OverrideEditor({ test, initialKind }: OverrideEditorProps) {
   }
 
   return (
-    <Screen
-      title="Manual override"
-      subtitle={describeTest(test)}
-      onBack={goBack}
-      footer={
-        <ActionPair
-          secondary={{
-            label: 'Next',
-            disabled: form.config.editableFields.length === 1,
-            onPress: () => form.send({ type: 'next' }),
-          }}
-          primary={{ label: `Save ${kindsToSave.join(' and ')}`, onPress: saveOverrides }}
-        />
-      }
+    <KeypadScreen
+      header={{ title: 'Manual override', subtitle: describeTest(test), onBack: goBack }}
+      config={form.config}
+      state={form.state}
+      sendEvent={form.sendEvent}
+      readOnlyTexts={form.readOnlyTexts}
+      message={form.isOutsideTest ? OUTSIDE_TEST_MESSAGE : undefined}
+      submitLabel={`Save ${kindsToSave.join(' and ')}`}
+      onSubmit={saveOverrides}
     >
       <Segments
         label="Threshold"
@@ -83,16 +77,7 @@ export function OverrideEditor({ test, initialKind }: OverrideEditorProps) {
         onChange={setShownKind}
       />
       <KeypadChart data={{ test, thresholds }} />
-      <KeypadPanel
-        key={shownKind}
-        config={form.config}
-        state={form.state}
-        send={form.send}
-        readOnlyTexts={form.readOnlyTexts}
-        message={form.isOutsideTest ? OUTSIDE_TEST_MESSAGE : undefined}
-        onSubmit={saveOverrides}
-      />
       <DiscardGuard hasUnsavedChanges={changedKinds.length > 0 && !isSaved} />
-    </Screen>
+    </KeypadScreen>
   );
 }

@@ -1,10 +1,11 @@
-import { hasReachedObla, OBLA_LEVEL } from '@millimole/physiology';
+import { OBLA_LEVEL } from '@millimole/physiology';
 import { openOverride, openStepEditor } from '@/components/shell/navigation';
 import { Notice } from '@/components/ui/Notice';
 import { THRESHOLD_KINDS, type StepTest, type TestResults } from '@/db/schemas';
 import { formatLactate } from '@/lib/format';
-import { listQuestionableSteps } from '@/lib/steps/stepMessages';
-import { areThresholdsReversed, isFound } from '@/lib/thresholds';
+import type { FieldName } from '@/lib/keypad/fields';
+import { listQuestionableSteps } from '@/lib/steps/questionableSteps';
+import { areThresholdsReversed, isFound, mayUnderestimateLt2 } from '@/lib/thresholds';
 
 interface ResultWarningsProps {
   test: StepTest;
@@ -14,9 +15,9 @@ interface ResultWarningsProps {
 
 /** Reasons to doubt the thresholds, each with the way to act on it. */
 export function ResultWarnings({ test, results, reopenTest }: ResultWarningsProps) {
-  function editStep(stepId: string) {
+  function editStep(stepId: string, field: FieldName) {
     reopenTest();
-    openStepEditor(test.id, stepId);
+    openStepEditor(test.id, stepId, field);
   }
 
   return (
@@ -32,18 +33,21 @@ export function ResultWarnings({ test, results, reopenTest }: ResultWarningsProp
           }))}
         />
       )}
-      {listQuestionableSteps(test).map(({ step, message }) => (
+      {listQuestionableSteps(test).map(({ step, message, field }) => (
         <Notice
           key={step.id}
           tone="warning"
           title={`Check step ${step.index + 1}`}
           message={message}
           actions={[
-            { label: `Edit or leave out step ${step.index + 1}`, onPress: () => editStep(step.id) },
+            {
+              label: `Edit or leave out step ${step.index + 1}`,
+              onPress: () => editStep(step.id, field),
+            },
           ]}
         />
       ))}
-      {!hasReachedObla(test) && !results.LT2?.manual && (
+      {mayUnderestimateLt2(test, results) && (
         <Notice
           tone="warning"
           title={`No reading reached ${formatLactate(OBLA_LEVEL)}`}

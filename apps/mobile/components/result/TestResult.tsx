@@ -1,16 +1,11 @@
-import { router, useFocusEffect } from 'expo-router';
-import { useCallback, useRef } from 'react';
-import { StyleSheet, View, type ScrollView } from 'react-native';
-import { goBack, openOverride, openTestDetails } from '@/components/shell/navigation';
+import { StyleSheet, View } from 'react-native';
+import { goBack, openOverride, openTestExport, openZones } from '@/components/shell/navigation';
 import { ActionPair } from '@/components/ui/ActionPair';
 import { Button } from '@/components/ui/Button';
-import { ListCard } from '@/components/ui/Card';
-import { ActionRow } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
+import { FontScaleCap } from '@/components/ui/Text';
 import { THRESHOLD_KINDS, type StepTest } from '@/db/schemas';
-import { formatLactate, joinDetails } from '@/lib/format';
 import { describeTest } from '@/lib/labels';
-import { areThresholdsReversed } from '@/lib/thresholds';
 import { useLog, useLogActions } from '@/state/LogProvider';
 import { selectTestResults } from '@/state/selectors';
 import { space } from '@/theme';
@@ -18,27 +13,19 @@ import { FailureNotice } from './FailureNotice';
 import { MethodPicker } from './MethodPicker';
 import { ResultChart } from './ResultChart';
 import { ResultWarnings } from './ResultWarnings';
+import { TestRecord } from './TestRecord';
 import { ThresholdTile } from './ThresholdTile';
+import { useOutcomeScrolling } from './useOutcomeScrolling';
 
 export function TestResult({ test, reopenTest }: { test: StepTest; reopenTest: () => void }) {
   const results = useLog((log) => selectTestResults(log, test.id));
   const { pinReference } = useLogActions();
   const resultList = THRESHOLD_KINDS.flatMap((kind) => results[kind] ?? []);
-
-  // Overrides and methods are chosen at the foot of the screen, but their outcome shows at the top.
-  const scrollViewRef = useRef<ScrollView>(null);
-  useFocusEffect(
-    useCallback(() => {
-      const needsAttention =
-        areThresholdsReversed(test, results) ||
-        Object.values(results).some(({ manual, error }) => manual || error !== null);
-      if (needsAttention) scrollViewRef.current?.scrollTo({ y: 0 });
-    }, [test, results]),
-  );
+  const scrollViewRef = useOutcomeScrolling(test, results);
 
   function pinAndOpenZones() {
     pinReference(test.id);
-    router.dismissTo('/zones');
+    openZones();
   }
 
   return (
@@ -48,11 +35,7 @@ export function TestResult({ test, reopenTest }: { test: StepTest; reopenTest: (
       onBack={goBack}
       scrollViewRef={scrollViewRef}
       headerAction={
-        <Button
-          label="Export"
-          variant="secondary"
-          onPress={() => router.navigate({ pathname: '/export', params: { testId: test.id } })}
-        />
+        <Button label="Export" variant="secondary" onPress={() => openTestExport(test.id)} />
       }
       footer={
         <ActionPair
@@ -61,11 +44,13 @@ export function TestResult({ test, reopenTest }: { test: StepTest; reopenTest: (
         />
       }
     >
-      <View style={styles.tiles}>
-        {resultList.map((result) => (
-          <ThresholdTile key={result.kind} test={test} result={result} />
-        ))}
-      </View>
+      <FontScaleCap>
+        <View style={styles.tiles}>
+          {resultList.map((result) => (
+            <ThresholdTile key={result.kind} test={test} result={result} />
+          ))}
+        </View>
+      </FontScaleCap>
       {resultList.map(
         (result) =>
           result.error !== null && <FailureNotice key={result.kind} test={test} result={result} />,
@@ -80,18 +65,7 @@ export function TestResult({ test, reopenTest }: { test: StepTest; reopenTest: (
         variant="outline"
         onPress={() => openOverride(test.id, 'LT1')}
       />
-      <ListCard>
-        <ActionRow
-          icon="document-text-outline"
-          title="Details and notes"
-          detail={joinDetails([
-            `${test.stepMinutes} min steps`,
-            test.restingLactate !== null && `resting ${formatLactate(test.restingLactate)}`,
-            test.notes,
-          ])}
-          onPress={() => openTestDetails(test.id)}
-        />
-      </ListCard>
+      <TestRecord test={test} />
     </Screen>
   );
 }

@@ -9,12 +9,12 @@ export function useOverrideForm(test: StepTest, currentResult: ThresholdResult |
   const [initialTexts] = useState(() => getOverrideTexts(test, currentResult));
   const [state, setState] = useState(() => createKeypadState(initialTexts, 'intensity'));
 
-  function send(event: KeypadEvent) {
+  function sendEvent(event: KeypadEvent) {
     setState((current) =>
       reduceKeypad(readOverrideForm(test, current.texts).config, current, event),
     );
   }
 
   const isChanged = !isEqual(state.texts, initialTexts);
-  return { ...readOverrideForm(test, state.texts), state, send, isChanged };
+  return { ...readOverrideForm(test, state.texts), state, sendEvent, isChanged };
 }

@@ -1,6 +1,6 @@
 import Constants from 'expo-constants';
-import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
+import { openExport } from '@/components/shell/navigation';
 import { ListCard } from '@/components/ui/Card';
 import { FieldGroup } from '@/components/ui/Field';
 import { ActionRow } from '@/components/ui/Row';
@@ -19,15 +19,11 @@ export function SettingsScreen() {
         <DefaultMethods />
         <FieldGroup label="Data" hint="Everything stays on this device. Export to keep a copy.">
           <ListCard>
-            <ActionRow
-              icon="share-outline"
-              title="Export all"
-              onPress={() => router.navigate('/export')}
-            />
+            <ActionRow icon="share-outline" title="Export all" onPress={() => openExport('all')} />
             <ActionRow
               icon="document-text-outline"
               title="Export a single test"
-              onPress={() => router.navigate('/export?scope=single')}
+              onPress={() => openExport('single')}
             />
             <DeleteAllData />
           </ListCard>

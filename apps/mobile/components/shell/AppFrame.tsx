@@ -6,10 +6,12 @@ import { colors } from '@/theme';
 
 /** Keeps every screen below the status bar and above the system keyboard. */
 export function AppFrame({ children }: { children: ReactNode }) {
-  const { top, left, right } = useSafeAreaInsets();
+  const { top, bottom, left, right } = useSafeAreaInsets();
   return (
     <KeyboardAvoidingView
       behavior="padding"
+      // The keyboard covers the bottom inset, which each screen pads already.
+      keyboardVerticalOffset={-bottom}
       style={[styles.frame, { paddingTop: top, paddingLeft: left, paddingRight: right }]}
     >
       <StatusBar style="light" />

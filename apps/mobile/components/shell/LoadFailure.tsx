@@ -15,11 +15,11 @@ const FAILURES = {
 };
 
 export function LoadFailure({ status }: { status: keyof typeof FAILURES }) {
-  const { load } = useLogActions();
+  const { loadLog } = useLogActions();
   return (
     <Screen title="Millimole">
       <EmptyState icon="file-tray-full-outline" {...FAILURES[status]}>
-        {status === 'readFailed' && <Button label="Retry" onPress={() => void load()} />}
+        {status === 'readFailed' && <Button label="Retry" onPress={() => void loadLog()} />}
       </EmptyState>
     </Screen>
   );

@@ -33,8 +33,8 @@ const styles = StyleSheet.create({
     width: '100%',
     maxWidth: sizes.maxContentWidth,
     alignSelf: 'center',
-    gap: space.xs,
+    gap: 2,
     paddingHorizontal: space.sm,
-    paddingTop: space.xs,
+    paddingTop: 2,
   },
 });

@@ -1,15 +1,15 @@
+import { useState } from 'react';
 import { KeypadChart } from '@/components/keypad/KeypadChart';
-import { KeypadPanel } from '@/components/keypad/KeypadPanel';
+import { KeypadScreen } from '@/components/keypad/KeypadScreen';
 import { returnToTest } from '@/components/shell/navigation';
-import { ActionPair } from '@/components/ui/ActionPair';
 import { Button } from '@/components/ui/Button';
-import { DoubleTapGuard } from '@/components/ui/DoubleTapGuard';
-import { Screen } from '@/components/ui/Screen';
-import { useSizeClass } from '@/components/ui/useSizeClass';
+import { DiscardDialog } from '@/components/ui/DiscardGuard';
 import type { Step, StepTest } from '@/db/schemas';
 import { getValueOrNull } from '@/lib/form';
 import { formatLactate } from '@/lib/format';
-import { describeStep, findOrderWarning } from '@/lib/steps/stepMessages';
+import type { FieldName } from '@/lib/keypad/fields';
+import { listQuestionableSteps } from '@/lib/steps/questionableSteps';
+import { findIntensityWarning } from '@/lib/steps/stepMessages';
 import { SavedStepActions } from './SavedStepActions';
 import { useStepEditor } from './useStepEditor';
 
@@ -26,53 +26,74 @@ function PendingStepChart({ test, stepIndex, intensity, lactate }: PendingStepCh
   return <KeypadChart data={{ test: { ...test, steps: otherSteps }, pendingStep }} />;
 }
 
-/** Edits `step`, or a new step when it is undefined. */
-export function StepEditor({ test, step }: { test: StepTest; step: Step | undefined }) {
-  const { stepIndex, config, state, fields, send, submitStep, cancelEditing } = useStepEditor(
-    test,
-    step,
+function CancelButton({
+  needsConfirmation,
+  onCancel,
+}: {
+  needsConfirmation: boolean;
+  onCancel: () => void;
+}) {
+  const [isConfirming, setIsConfirming] = useState(false);
+  return (
+    <>
+      <Button
+        label="Cancel"
+        variant="secondary"
+        onPress={needsConfirmation ? () => setIsConfirming(true) : onCancel}
+      />
+      {isConfirming && (
+        <DiscardDialog onDiscard={onCancel} onClose={() => setIsConfirming(false)} />
+      )}
+    </>
   );
-  const isCompact = useSizeClass() === 'compact';
+}
+
+interface StepEditorProps {
+  test: StepTest;
+  /** Undefined for a new step. */
+  step: Step | undefined;
+  /** The field in which a saved step opens. */
+  initialField: FieldName;
+}
+
+export function StepEditor({ test, step, initialField }: StepEditorProps) {
+  const editor = useStepEditor(test, step, initialField);
+  const { stepIndex, state } = editor;
   const previousStep = test.steps[stepIndex - 1];
-  const intensity = getValueOrNull(fields.intensity);
+  const intensity = getValueOrNull(editor.fields.intensity);
+  const lactate = getValueOrNull(editor.fields.lactate);
+
   const isTypingIntensity = state.activeField === 'intensity' && !state.isTextSelected;
-  const orderWarning =
+  const intensityWarning =
     intensity === null || isTypingIntensity
       ? undefined
-      : findOrderWarning(test, stepIndex, intensity);
+      : findIntensityWarning(test, stepIndex, intensity);
+  const readingWarning = listQuestionableSteps(test).find((entry) => entry.step === step)?.message;
+  const warning = intensityWarning ?? (editor.isChanged ? undefined : readingWarning);
 
   return (
-    <Screen
-      title={`Step ${stepIndex + 1}`}
-      subtitle={
-        previousStep &&
-        `After ${isCompact ? formatLactate(previousStep.lactate) : describeStep(test, previousStep)}`
-      }
-      onBack={() => returnToTest(test.id)}
-      headerAction={<Button label="Cancel" variant="secondary" onPress={cancelEditing} />}
-      footer={
-        <ActionPair
-          secondary={{ label: 'Next', onPress: () => send({ type: 'next' }) }}
-          primary={{ label: 'Save step', onPress: submitStep }}
-        />
-      }
+    <KeypadScreen
+      header={{
+        title: `Step ${stepIndex + 1}`,
+        subtitle: previousStep && `Step ${stepIndex} was ${formatLactate(previousStep.lactate)}`,
+        onBack: () => returnToTest(test.id),
+        headerAction: (
+          <CancelButton
+            needsConfirmation={!step && lactate !== null}
+            onCancel={editor.cancelEditing}
+          />
+        ),
+      }}
+      config={editor.config}
+      state={state}
+      sendEvent={editor.sendEvent}
+      message={warning === undefined ? undefined : { tone: 'warning', text: warning }}
+      submitLabel="Save step"
+      onSubmit={editor.submitStep}
+      guardsKeypad={step !== undefined}
     >
       {step && <SavedStepActions step={step} />}
-      <PendingStepChart
-        test={test}
-        stepIndex={stepIndex}
-        intensity={intensity}
-        lactate={getValueOrNull(fields.lactate)}
-      />
-      <KeypadPanel
-        config={config}
-        state={state}
-        send={send}
-        onSubmit={submitStep}
-        message={orderWarning ? { tone: 'warning', text: orderWarning } : undefined}
-      />
-      {/* The row that opens a saved step lies where the keypad appears. */}
-      {step && <DoubleTapGuard />}
-    </Screen>
+      <PendingStepChart test={test} stepIndex={stepIndex} intensity={intensity} lactate={lactate} />
+    </KeypadScreen>
   );
 }

@@ -10,10 +10,10 @@ import { useSizeClass } from '@/components/ui/useSizeClass';
 import type { StepTest } from '@/db/schemas';
 import { describeTest } from '@/lib/labels';
 import { MAX_STEP_COUNT } from '@/lib/limits';
-import { listQuestionableSteps } from '@/lib/steps/stepMessages';
+import { listQuestionableSteps } from '@/lib/steps/questionableSteps';
 import { StepEntryStatus } from './StepEntryStatus';
 import { StepTable } from './StepTable';
-import { useUnsavedStep } from './useUnsavedStep';
+import { useUnsavedSteps } from './useUnsavedSteps';
 
 const CHART_HEIGHTS = { compact: 100, regular: 190 };
 
@@ -28,9 +28,11 @@ export function StepEntry({ test, canFinish, missingStepCount, finishTest }: Ste
   // A step outlasts the phone's auto-lock, and a wet finger cannot unlock it.
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   const sizeClass = useSizeClass();
-  const unsavedStep = useUnsavedStep(test);
+  const unsavedSteps = useUnsavedSteps(test);
   const [isConfirmingFinish, setIsConfirmingFinish] = useState(false);
   const questionableSteps = listQuestionableSteps(test);
+  // On a short screen, a questionable row and its actions need the chart's height.
+  const showsChart = sizeClass === 'regular' || questionableSteps.length === 0;
   const firstStep =
     test.steps.length === 0 && test.startIntensity !== null
       ? { intensity: test.startIntensity, lactate: null }
@@ -51,13 +53,13 @@ export function StepEntry({ test, canFinish, missingStepCount, finishTest }: Ste
             test={test}
             missingStepCount={missingStepCount}
             questionableSteps={questionableSteps}
-            unsavedStep={unsavedStep}
+            unsavedSteps={unsavedSteps}
           />
           <ActionPair
             secondary={{
               label: 'Finish',
               disabled: !canFinish,
-              onPress: unsavedStep ? () => setIsConfirmingFinish(true) : finishTest,
+              onPress: unsavedSteps ? () => setIsConfirmingFinish(true) : finishTest,
             }}
             primary={{
               label: 'Add step',
@@ -68,11 +70,13 @@ export function StepEntry({ test, canFinish, missingStepCount, finishTest }: Ste
         </>
       }
     >
-      <LactateChartCard height={CHART_HEIGHTS[sizeClass]} test={test} pendingStep={firstStep} />
+      {showsChart && (
+        <LactateChartCard height={CHART_HEIGHTS[sizeClass]} test={test} pendingStep={firstStep} />
+      )}
       <StepTable test={test} questionableSteps={questionableSteps} />
-      {isConfirmingFinish && unsavedStep && (
+      {isConfirmingFinish && unsavedSteps && (
         <Dialog
-          title={unsavedStep.description}
+          title={unsavedSteps.description}
           message="Finishing now discards what you typed there."
           confirmLabel="Discard and finish"
           onConfirm={finishTest}

@@ -1,20 +1,24 @@
 import { openStepEditor } from '@/components/shell/navigation';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
+import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import type { StepTest } from '@/db/schemas';
-import { describeTestStatus, type QuestionableStep } from '@/lib/steps/stepMessages';
+import type { QuestionableStep } from '@/lib/steps/questionableSteps';
+import { describeTestStatus } from '@/lib/steps/stepMessages';
 import { useLog, useLogActions } from '@/state/LogProvider';
-import { maxFontScales } from '@/theme';
-import type { UnsavedStep } from './useUnsavedStep';
+import type { UnsavedSteps } from './useUnsavedSteps';
 
 interface StepEntryStatusProps {
   test: StepTest;
   missingStepCount: number;
   questionableSteps: readonly QuestionableStep[];
-  unsavedStep: UnsavedStep | undefined;
+  unsavedSteps: UnsavedSteps | undefined;
 }
 
-function PendingAction({ test, unsavedStep }: Pick<StepEntryStatusProps, 'test' | 'unsavedStep'>) {
+function PendingAction({
+  test,
+  unsavedSteps,
+}: Pick<StepEntryStatusProps, 'test' | 'unsavedSteps'>) {
   const deletedStep = useLog((log) => log.deletedStep);
   const { undoDeleteStep } = useLogActions();
   if (deletedStep?.testId === test.id) {
@@ -26,12 +30,14 @@ function PendingAction({ test, unsavedStep }: Pick<StepEntryStatusProps, 'test' 
       />
     );
   }
-  if (!unsavedStep) return null;
+  if (!unsavedSteps) return null;
   return (
     <Notice
       tone="warning"
-      title={unsavedStep.description}
-      actions={[{ label: 'Resume', onPress: () => openStepEditor(test.id, unsavedStep.stepId) }]}
+      title={unsavedSteps.description}
+      actions={[
+        { label: 'Resume', onPress: () => openStepEditor(test.id, unsavedSteps.latestStepId) },
+      ]}
     />
   );
 }
@@ -40,24 +46,21 @@ export function StepEntryStatus({
   test,
   missingStepCount,
   questionableSteps,
-  unsavedStep,
+  unsavedSteps,
 }: StepEntryStatusProps) {
   const stepNumbers = questionableSteps.map(({ step }) => step.index + 1);
+  const noun = stepNumbers.length === 1 ? 'step' : 'steps';
+  const warning = stepNumbers.length > 0 ? `Check ${noun} ${stepNumbers.join(', ')}. ` : '';
+  const status = describeTestStatus(test, missingStepCount);
+  useAnnouncement(warning + status);
   return (
     <>
-      <PendingAction test={test} unsavedStep={unsavedStep} />
-      <Text
-        variant="small"
-        color="muted"
-        aria-live="polite"
-        maxFontSizeMultiplier={maxFontScales.display}
-      >
-        {stepNumbers.length > 0 && (
-          <Text variant="small" color="warning" maxFontSizeMultiplier={maxFontScales.display}>
-            {`Check ${stepNumbers.length === 1 ? 'step' : 'steps'} ${stepNumbers.join(', ')}. `}
-          </Text>
-        )}
-        {describeTestStatus(test, missingStepCount)}
+      <PendingAction test={test} unsavedSteps={unsavedSteps} />
+      <Text variant="small" color="muted">
+        <Text variant="small" color="warning">
+          {warning}
+        </Text>
+        {status}
       </Text>
     </>
   );

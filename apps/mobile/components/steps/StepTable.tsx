@@ -4,20 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import type { Step, StepTest } from '@/db/schemas';
-import { HEART_RATE, INTENSITIES, LACTATE } from '@/lib/limits';
-import type { QuestionableStep } from '@/lib/steps/stepMessages';
-import { getEntryUnit } from '@/lib/units';
-import { maxFontScales, radii, space } from '@/theme';
-import { StepCells } from './StepCells';
+import type { QuestionableStep } from '@/lib/steps/questionableSteps';
+import { radii, space } from '@/theme';
+import { StepHeaderCells } from './StepCells';
 import { StepRow } from './StepRow';
-
-function ColumnTitle({ children }: { children: string }) {
-  return (
-    <Text variant="small" color="muted" maxFontSizeMultiplier={maxFontScales.display}>
-      {children}
-    </Text>
-  );
-}
 
 interface StepTableProps {
   test: StepTest;
@@ -25,43 +15,43 @@ interface StepTableProps {
 }
 
 export function StepTable({ test, questionableSteps }: StepTableProps) {
-  const list = useRef<FlashListRef<Step>>(null);
-  const revealedStepId = useRef<string>(undefined);
+  const listRef = useRef<FlashListRef<Step>>(null);
+  const lastStepIdRef = useRef<string>(undefined);
+  /** The list stays at its end until the user scrolls it, and returns there for a new step. */
+  const followsEndRef = useRef(true);
 
-  function scrollToLastStep() {
-    list.current?.scrollToEnd({ animated: false });
+  function followEnd() {
+    if (followsEndRef.current) listRef.current?.scrollToEnd({ animated: false });
   }
 
-  /** Scrolls to each newly added step once, when the list has been laid out with it. */
   function revealNewStep(_contentWidth: number, contentHeight: number) {
     const lastStepId = test.steps.at(-1)?.id;
-    if (contentHeight === 0 || lastStepId === revealedStepId.current) return;
-    revealedStepId.current = lastStepId;
-    scrollToLastStep();
+    if (contentHeight === 0 || lastStepId === lastStepIdRef.current) return;
+    lastStepIdRef.current = lastStepId;
+    followsEndRef.current = true;
+    followEnd();
   }
 
   return (
-    <View style={styles.table} onLayout={scrollToLastStep}>
+    <View style={styles.table} onLayout={followEnd}>
       <Card style={styles.header}>
-        <StepCells
-          step={<ColumnTitle>Step</ColumnTitle>}
-          intensity={<ColumnTitle>{INTENSITIES[getEntryUnit(test)].unitLabel}</ColumnTitle>}
-          heartRate={<ColumnTitle>{HEART_RATE.unitLabel}</ColumnTitle>}
-          lactate={<ColumnTitle>{LACTATE.unitLabel}</ColumnTitle>}
-        />
+        <StepHeaderCells test={test} />
       </Card>
       <FlashList
-        ref={list}
+        ref={listRef}
         data={test.steps}
         keyExtractor={(step) => step.id}
         maintainVisibleContentPosition={{ disabled: true }}
-        onLoad={scrollToLastStep}
+        onLoad={followEnd}
         onContentSizeChange={revealNewStep}
+        onScrollBeginDrag={() => {
+          followsEndRef.current = false;
+        }}
         renderItem={({ item }) => (
           <StepRow
             test={test}
             step={item}
-            readingWarning={questionableSteps.find(({ step }) => step.id === item.id)?.message}
+            readingWarning={questionableSteps.find(({ step }) => step.id === item.id)}
           />
         )}
         ListFooterComponent={
@@ -80,7 +70,7 @@ export function StepTable({ test, questionableSteps }: StepTableProps) {
 
 // The header, the rows and the footer together draw one card.
 const styles = StyleSheet.create({
-  table: { flex: 1 },
+  table: { flex: 1, overflow: 'hidden' },
   header: {
     paddingVertical: 0,
     borderBottomWidth: 0,

@@ -4,26 +4,31 @@ import { useEffect, useState } from 'react';
 import { returnToTest } from '@/components/shell/navigation';
 import type { Step, StepDraft, StepTest } from '@/db/schemas';
 import { combineFields } from '@/lib/form';
-import { FIELD_NAMES, parseFields, type FieldTexts } from '@/lib/keypad/fields';
+import { FIELD_NAMES, parseFields, type FieldName, type FieldTexts } from '@/lib/keypad/fields';
 import {
   createKeypadState,
   reduceKeypad,
   type KeypadEvent,
   type KeypadState,
 } from '@/lib/keypad/keypadState';
-import { formatStepTexts, prefillNewStep } from '@/lib/steps/prefill';
+import { prefillNewStep } from '@/lib/steps/prefill';
+import { formatStepTexts } from '@/lib/steps/stepFormat';
 import { getEntryUnit } from '@/lib/units';
 import { useLog, useLogActions } from '@/state/LogProvider';
 import { selectStepDraft } from '@/state/selectors';
 
-function createEditorState(texts: FieldTexts, draft: StepDraft | undefined): KeypadState {
+function createEditorState(
+  texts: FieldTexts,
+  draft: StepDraft | undefined,
+  savedStepField: FieldName,
+): KeypadState {
   if (draft) return { ...createKeypadState(draft.texts, draft.activeField), isTextSelected: false };
-  if (texts.lactate !== '') return createKeypadState(texts, 'lactate');
+  if (texts.lactate !== '') return createKeypadState(texts, savedStepField);
   return createKeypadState(texts, texts.intensity === '' ? 'intensity' : 'heartRate');
 }
 
 /** Edits `step`, or a new step when it is undefined, and stores the typing as a draft. */
-export function useStepEditor(test: StepTest, step: Step | undefined) {
+export function useStepEditor(test: StepTest, step: Step | undefined, savedStepField: FieldName) {
   const { saveStep, saveStepDraft, discardStepDraft } = useLogActions();
   const testId = test.id;
   const draftStepId = step?.id ?? null;
@@ -35,23 +40,24 @@ export function useStepEditor(test: StepTest, step: Step | undefined) {
     step ? formatStepTexts(test, step) : prefillNewStep(test),
   );
   const draft = useLog((log) => selectStepDraft(log, testId, draftStepId));
-  const [state, setState] = useState(() => createEditorState(initialTexts, draft));
+  const [state, setState] = useState(() => createEditorState(initialTexts, draft, savedStepField));
   const { texts, activeField } = state;
   const fields = parseFields(config.entryUnit, texts);
+  const isChanged = !isEqual(texts, initialTexts);
 
   useEffect(() => {
-    if (isEqual(texts, initialTexts)) discardStepDraft(testId, draftStepId);
-    else saveStepDraft({ testId, stepId: draftStepId, texts, activeField });
-  }, [texts, activeField, initialTexts, testId, draftStepId, saveStepDraft, discardStepDraft]);
+    if (isChanged) saveStepDraft({ testId, stepId: draftStepId, texts, activeField });
+    else discardStepDraft(testId, draftStepId);
+  }, [texts, activeField, isChanged, testId, draftStepId, saveStepDraft, discardStepDraft]);
 
-  function send(event: KeypadEvent) {
+  function sendEvent(event: KeypadEvent) {
     setState((current) => reduceKeypad(config, current, event));
   }
 
   function submitStep() {
     const result = combineFields(fields);
     if ('errors' in result) {
-      send({ type: 'saveRefused' });
+      sendEvent({ type: 'validationFailed' });
       return;
     }
     saveStep(testId, { id: stepId, ...result.value });
@@ -63,5 +69,5 @@ export function useStepEditor(test: StepTest, step: Step | undefined) {
     returnToTest(testId);
   }
 
-  return { stepIndex, config, state, fields, send, submitStep, cancelEditing };
+  return { stepIndex, config, state, fields, isChanged, sendEvent, submitStep, cancelEditing };
 }

@@ -1,7 +1,6 @@
 import { randomUUID } from 'expo-crypto';
-import { router } from 'expo-router';
 import { useState } from 'react';
-import { goBack } from '@/components/shell/navigation';
+import { goBack, replaceWithTest } from '@/components/shell/navigation';
 import { Button } from '@/components/ui/Button';
 import { FieldGroup } from '@/components/ui/Field';
 import { Notice } from '@/components/ui/Notice';
@@ -9,30 +8,30 @@ import { Screen } from '@/components/ui/Screen';
 import { Segments } from '@/components/ui/Segments';
 import { useForm } from '@/components/ui/useForm';
 import type { Athlete, TestDetails } from '@/db/schemas';
-import { formatIsoDate } from '@/lib/dates';
 import { ENTRY_UNIT_LABELS, SPORT_LABELS } from '@/lib/labels';
-import { getLastProtocol, getNewTestTexts, parseTestForm } from '@/lib/testForm';
+import { getNewTestTexts, parseTestForm, type TestFormTexts } from '@/lib/testForm';
 import { ENTRY_UNITS_BY_SPORT, SPORTS } from '@/lib/units';
 import { useLog, useLogActions } from '@/state/LogProvider';
 import { selectTests } from '@/state/selectors';
 import { StepTestGuide } from './StepTestGuide';
 import { TestFields } from './TestFields';
+import { useToday } from './useToday';
 
 export function NewTest({ athlete }: { athlete: Athlete }) {
   const tests = useLog(selectTests);
   const { createTest } = useLogActions();
   const [testId] = useState(() => randomUUID());
-  const [today] = useState(() => formatIsoDate(new Date()));
+  const today = useToday();
   const [isStorageFull, setIsStorageFull] = useState(false);
-  const form = useForm(getNewTestTexts(athlete, tests, today), (texts) =>
-    parseTestForm(texts, today),
-  );
+  const getDefaultTexts = (edits: Partial<TestFormTexts>) =>
+    getNewTestTexts(athlete, tests, today, edits);
+  const form = useForm(getDefaultTexts, (texts) => parseTestForm(texts, today));
   const { sport, entryUnit } = form.texts;
   const entryUnits = ENTRY_UNITS_BY_SPORT[sport];
 
   function saveTest(details: TestDetails) {
     if (createTest(testId, details) === 'storageFull') setIsStorageFull(true);
-    else router.replace({ pathname: '/tests/[testId]', params: { testId } });
+    else replaceWithTest(testId);
   }
 
   return (
@@ -59,7 +58,12 @@ export function NewTest({ athlete }: { athlete: Athlete }) {
           options={SPORTS}
           optionLabels={SPORT_LABELS}
           value={sport}
-          onChange={(newSport) => form.updateTexts(getLastProtocol(tests, newSport))}
+          onChange={(newSport) =>
+            form.updateTexts({
+              sport: newSport,
+              entryUnit: getDefaultTexts({ sport: newSport }).entryUnit,
+            })
+          }
         />
       </FieldGroup>
       {entryUnits.length > 1 && (
@@ -69,7 +73,7 @@ export function NewTest({ athlete }: { athlete: Athlete }) {
             options={entryUnits}
             optionLabels={ENTRY_UNIT_LABELS}
             value={entryUnit}
-            onChange={(newUnit) => form.updateTexts(getLastProtocol(tests, sport, newUnit))}
+            onChange={(newUnit) => form.updateTexts({ entryUnit: newUnit })}
           />
         </FieldGroup>
       )}

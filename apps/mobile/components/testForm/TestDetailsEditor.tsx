@@ -1,14 +1,13 @@
-import { useState } from 'react';
 import { returnToTest } from '@/components/shell/navigation';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import { useForm } from '@/components/ui/useForm';
 import type { StepTest, TestDetails } from '@/db/schemas';
-import { formatIsoDate } from '@/lib/dates';
 import { describeTest } from '@/lib/labels';
 import { getTestTexts, parseTestForm } from '@/lib/testForm';
 import { useLogActions } from '@/state/LogProvider';
 import { TestFields } from './TestFields';
+import { useToday } from './useToday';
 
 interface TestDetailsEditorProps {
   test: StepTest;
@@ -17,10 +16,13 @@ interface TestDetailsEditorProps {
 
 export function TestDetailsEditor({ test, focusesRestingLactate }: TestDetailsEditorProps) {
   const { updateTestDetails } = useLogActions();
-  const [today] = useState(() => formatIsoDate(new Date()));
+  const today = useToday();
   // After travel to an earlier time zone, the test's own date can be ahead of today.
   const maxDate = test.date > today ? test.date : today;
-  const form = useForm(getTestTexts(test), (texts) => parseTestForm(texts, maxDate));
+  const form = useForm(
+    () => getTestTexts(test),
+    (texts) => parseTestForm(texts, maxDate),
+  );
 
   function saveDetails(details: TestDetails) {
     updateTestDetails(test.id, details);

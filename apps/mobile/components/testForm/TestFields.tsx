@@ -4,6 +4,7 @@ import { DiscardGuard } from '@/components/ui/DiscardGuard';
 import { Field, FieldGroup } from '@/components/ui/Field';
 import { FieldMessage } from '@/components/ui/FieldMessage';
 import type { useForm } from '@/components/ui/useForm';
+import { useScaledWidth } from '@/components/ui/useSizeClass';
 import type { TestDetails } from '@/db/schemas';
 import {
   BODY_MASS,
@@ -18,6 +19,8 @@ import type { TestFormTexts } from '@/lib/testForm';
 import { isPaceUnit } from '@/lib/units';
 import { sizes, space } from '@/theme';
 
+const MIN_COLUMNS_WIDTH = 300;
+
 interface TestFieldsProps {
   form: ReturnType<typeof useForm<TestFormTexts, TestDetails>>;
   maxDate: string;
@@ -27,6 +30,8 @@ interface TestFieldsProps {
 /** The fields that New test and Test details share. */
 export function TestFields({ form, maxDate, focusesRestingLactate }: TestFieldsProps) {
   const { DatePicker } = useServices();
+  const hasColumns = useScaledWidth() >= MIN_COLUMNS_WIDTH;
+  const rowStyle = hasColumns ? styles.row : styles.stack;
   const { entryUnit, date } = form.texts;
   const prefillHint = isPaceUnit(entryUnit)
     ? `These two prefill each step. The increment is in seconds faster. ${describePaceNotation(INTENSITIES[entryUnit])}.`
@@ -38,7 +43,7 @@ export function TestFields({ form, maxDate, focusesRestingLactate }: TestFieldsP
       unitLabel,
       inputMode: 'decimal' as const,
       placeholder: name === 'stepMinutes' ? undefined : 'Optional',
-      style: styles.numberField,
+      style: hasColumns && styles.numberField,
     };
   }
 
@@ -53,7 +58,7 @@ export function TestFields({ form, maxDate, focusesRestingLactate }: TestFieldsP
         />
       </FieldGroup>
       <View style={styles.protocol}>
-        <View style={styles.row}>
+        <View style={rowStyle}>
           <Field
             label="Start intensity"
             {...bindNumberField('startIntensity', INTENSITIES[entryUnit])}
@@ -62,11 +67,11 @@ export function TestFields({ form, maxDate, focusesRestingLactate }: TestFieldsP
         </View>
         <FieldMessage tone="info" text={prefillHint} />
       </View>
-      <View style={styles.row}>
+      <View style={rowStyle}>
         <Field label="Step duration" {...bindNumberField('stepMinutes', STEP_MINUTES)} />
         <Field label="Body mass" {...bindNumberField('massKg', BODY_MASS)} />
       </View>
-      <View style={styles.row}>
+      <View style={rowStyle}>
         <Field
           label="Resting lactate"
           hint="If empty, the baseline is the lower of the first two steps."
@@ -90,5 +95,6 @@ const styles = StyleSheet.create({
   fields: { gap: space.md, marginTop: space.xs },
   protocol: { gap: space.sm },
   row: { flexDirection: 'row', gap: sizes.gutter },
+  stack: { gap: space.md },
   numberField: { flex: 1 },
 });

@@ -9,7 +9,7 @@ export function Card({ style, ...props }: ViewProps) {
   return <View style={[styles.card, style]} {...props} />;
 }
 
-export function Divider() {
+function Divider() {
   return <View style={styles.divider} />;
 }
 

@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { sizes, space } from '@/theme';
+import { colors, sizes, space } from '@/theme';
 import { Button } from './Button';
 import { Card } from './Card';
+import { FieldScroller } from './FieldScroller';
 import { Text } from './Text';
 
 interface DialogProps {
@@ -14,7 +15,7 @@ interface DialogProps {
   canConfirm?: boolean;
   onConfirm: () => void;
   onCancel: () => void;
-  /** Shown between the message and the buttons. */
+  /** A field, shown between the message and the buttons. */
   children?: ReactNode;
 }
 
@@ -40,28 +41,44 @@ export function Dialog({
       backdropTransitionInTiming={FADE_DURATION_MS}
       backdropOpacity={0.8}
       onBackButtonPress={onCancel}
-      onBackdropPress={onCancel}
+      customBackdrop={
+        <Pressable aria-hidden tabIndex={-1} onPress={onCancel} style={styles.backdrop} />
+      }
       style={styles.modal}
     >
-      <KeyboardAvoidingView behavior="padding" style={[styles.frame, { paddingTop: insets.top }]}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[
+          styles.frame,
+          children !== undefined && styles.topFrame,
+          { paddingTop: insets.top },
+        ]}
+      >
         <Card style={styles.card}>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-            <Text variant="section" role="heading">
-              {title}
-            </Text>
-            <Text color="muted">{message}</Text>
-            {children}
-            <View style={styles.actions}>
-              <Button label="Cancel" variant="secondary" onPress={onCancel} style={styles.action} />
-              <Button
-                label={confirmLabel}
-                variant="danger"
-                disabled={!canConfirm}
-                onPress={onConfirm}
-                style={styles.action}
-              />
+          <FieldScroller>
+            <View style={styles.content}>
+              <Text variant="section" role="heading">
+                {title}
+              </Text>
+              <Text color="muted">{message}</Text>
+              {children}
+              <View style={styles.actions}>
+                <Button
+                  label="Cancel"
+                  variant="secondary"
+                  onPress={onCancel}
+                  style={styles.action}
+                />
+                <Button
+                  label={confirmLabel}
+                  variant="danger"
+                  disabled={!canConfirm}
+                  onPress={onConfirm}
+                  style={styles.action}
+                />
+              </View>
             </View>
-          </ScrollView>
+          </FieldScroller>
         </Card>
       </KeyboardAvoidingView>
     </Modal>
@@ -70,6 +87,9 @@ export function Dialog({
 
 const styles = StyleSheet.create({
   modal: { margin: 0 },
+  backdrop: { flex: 1, backgroundColor: colors.background },
+  // Android may report no keyboard events in a modal's window, so a dialog with a field stays high.
+  topFrame: { justifyContent: 'flex-start' },
   frame: {
     flex: 1,
     alignItems: 'center',

@@ -3,6 +3,28 @@ import { usePreventRemove, type NavigationAction } from 'expo-router/react-navig
 import { useState } from 'react';
 import { Dialog } from './Dialog';
 
+/** Calls `onClose` for either answer. */
+export function DiscardDialog({
+  onDiscard,
+  onClose,
+}: {
+  onDiscard: () => void;
+  onClose: () => void;
+}) {
+  return (
+    <Dialog
+      title="Discard your changes?"
+      message="What you entered on this screen has not been saved."
+      confirmLabel="Discard"
+      onConfirm={() => {
+        onClose();
+        onDiscard();
+      }}
+      onCancel={onClose}
+    />
+  );
+}
+
 /** Asks before a back button or gesture closes a screen that `hasUnsavedChanges`. */
 export function DiscardGuard({ hasUnsavedChanges }: { hasUnsavedChanges: boolean }) {
   const navigation = useNavigation();
@@ -10,15 +32,9 @@ export function DiscardGuard({ hasUnsavedChanges }: { hasUnsavedChanges: boolean
   usePreventRemove(hasUnsavedChanges, ({ data }) => setBlockedAction(data.action));
   if (!blockedAction) return null;
   return (
-    <Dialog
-      title="Discard your changes?"
-      message="What you entered on this screen has not been saved."
-      confirmLabel="Discard"
-      onConfirm={() => {
-        setBlockedAction(null);
-        navigation.dispatch(blockedAction);
-      }}
-      onCancel={() => setBlockedAction(null)}
+    <DiscardDialog
+      onDiscard={() => navigation.dispatch(blockedAction)}
+      onClose={() => setBlockedAction(null)}
     />
   );
 }

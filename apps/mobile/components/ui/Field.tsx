@@ -9,6 +9,7 @@ import {
 } from 'react-native';
 import { colors, fonts, maxFontScales, radii, sizes, space, textVariants } from '@/theme';
 import { FieldMessage } from './FieldMessage';
+import { useFieldScrolling } from './FieldScroller';
 import { Text } from './Text';
 
 interface FieldGroupProps {
@@ -39,9 +40,11 @@ type FieldProps = Omit<FieldGroupProps, 'children'> &
 
 export function Field({ label, hint, error, style, unitLabel, onBlur, ...props }: FieldProps) {
   const [isFocused, setIsFocused] = useState(false);
+  const fieldRef = useFieldScrolling(isFocused);
   return (
     <FieldGroup label={label} hint={hint} error={error} style={style}>
       <View
+        ref={fieldRef}
         style={[styles.box, isFocused && styles.focused, error !== undefined && styles.invalid]}
       >
         <TextInput
@@ -51,7 +54,8 @@ export function Field({ label, hint, error, style, unitLabel, onBlur, ...props }
           keyboardAppearance="dark"
           maxFontSizeMultiplier={maxFontScales.text}
           placeholderTextColor={colors.placeholder}
-          selectionColor={colors.accent}
+          selectionColor={colors.selection}
+          cursorColor={colors.accent}
           style={[styles.input, props.multiline && styles.multiline]}
           onFocus={() => setIsFocused(true)}
           onBlur={(event) => {
@@ -80,7 +84,7 @@ const styles = StyleSheet.create({
     borderColor: colors.controlPressed,
     backgroundColor: colors.card,
   },
-  focused: { borderColor: colors.accent },
+  focused: { borderColor: colors.text },
   invalid: { borderColor: colors.error, backgroundColor: colors.errorFill },
   input: {
     flex: 1,

@@ -5,11 +5,21 @@ import { Text } from './Text';
 import { TONES, type Tone } from './tones';
 import { useAnnouncement } from './useAnnouncement';
 
+interface MessageProps {
+  tone: Tone;
+  text: string;
+}
+
 /** The line under a field: a hint, or an announced warning or error. */
-export function FieldMessage({ tone, text }: { tone: Tone; text: string }) {
+export function FieldMessage({ tone, text }: MessageProps) {
+  useAnnouncement(tone === 'info' ? null : text);
+  return <Message tone={tone} text={text} />;
+}
+
+/** Not announced, for list rows that remount as they scroll. */
+export function Message({ tone, text }: MessageProps) {
   const isAlert = tone !== 'info';
   const { icon, color } = TONES[tone];
-  useAnnouncement(isAlert ? text : null);
   return (
     <View role={isAlert ? 'alert' : undefined} style={styles.message}>
       {isAlert && <Icon name={icon} size={16} color={color} />}

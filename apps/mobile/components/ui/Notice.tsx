@@ -3,7 +3,7 @@ import { colors, radii, sizes, space } from '@/theme';
 import { ActionGroup } from './ActionGroup';
 import type { Action } from './Button';
 import { Icon } from './Icon';
-import { Text } from './Text';
+import { FontScaleCap, Text } from './Text';
 import { TONES, type Tone } from './tones';
 import { useAnnouncement } from './useAnnouncement';
 
@@ -19,7 +19,7 @@ export function Notice({ tone, title, message, actions }: NoticeProps) {
   const { icon, color, fill } = TONES[tone];
   const isInline = message === undefined;
   useAnnouncement(title);
-  return (
+  const notice = (
     <View
       role={tone === 'info' ? 'status' : 'alert'}
       style={[styles.notice, isInline && styles.inlineNotice, { backgroundColor: colors[fill] }]}
@@ -27,13 +27,14 @@ export function Notice({ tone, title, message, actions }: NoticeProps) {
       <View style={[styles.content, isInline && styles.inlineContent]}>
         <Icon name={icon} color={color} />
         <View style={styles.text}>
-          <Text variant="strong">{title}</Text>
+          <Text variant={isInline ? 'small' : 'strong'}>{title}</Text>
           {!isInline && <Text variant="small">{message}</Text>}
         </View>
       </View>
       {actions && <ActionGroup actions={actions} />}
     </View>
   );
+  return isInline ? <FontScaleCap>{notice}</FontScaleCap> : notice;
 }
 
 const styles = StyleSheet.create({
@@ -41,10 +42,11 @@ const styles = StyleSheet.create({
   inlineNotice: {
     flexDirection: 'row',
     alignItems: 'center',
-    paddingVertical: space.sm,
-    paddingRight: space.sm,
+    paddingVertical: 2,
+    paddingRight: 2,
+    borderRadius: radii.control + 2,
   },
   content: { flexDirection: 'row', gap: space.sm },
-  inlineContent: { flex: 1 },
+  inlineContent: { flex: 1, alignItems: 'center' },
   text: { flex: 1, gap: 2 },
 });

@@ -1,15 +1,17 @@
 import { BottomTabBarHeightContext } from 'expo-router/js-tabs';
-import { use, type ReactNode, type Ref } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { use, type ReactNode, type RefObject } from 'react';
+import { StyleSheet, View, type ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { sizes, space } from '@/theme';
 import { DoubleTapGuard } from './DoubleTapGuard';
+import { FieldScroller } from './FieldScroller';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
+import { FontScaleCap } from './Text';
 
 interface ScreenProps extends ScreenHeaderProps {
   /** Pass false when `children` scroll by themselves, as a list does. */
   scrolls?: boolean;
-  scrollViewRef?: Ref<ScrollView>;
+  scrollViewRef?: RefObject<ScrollView | null>;
   /** Docked at the bottom. */
   footer?: ReactNode;
   children: ReactNode;
@@ -25,27 +27,22 @@ export function Screen({
 }: ScreenProps) {
   const insets = useSafeAreaInsets();
   const hasTabBar = use(BottomTabBarHeightContext) !== undefined;
-  // A large title scrolls away to leave room; a header with a back button stays.
+  // A large title scrolls with the content; a header with a back button is fixed.
   const isHeaderScrolling = scrolls && !header.onBack;
   return (
     <View style={[styles.screen, !hasTabBar && { paddingBottom: insets.bottom }]}>
       {!isHeaderScrolling && <ScreenHeader {...header} />}
       {scrolls ? (
-        <ScrollView
-          ref={scrollViewRef}
-          alwaysBounceVertical={false}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.scrollContainer}
-        >
+        <FieldScroller scrollViewRef={scrollViewRef}>
           {isHeaderScrolling && <ScreenHeader {...header} />}
           <View style={[styles.content, styles.scrollingContent]}>{children}</View>
-        </ScrollView>
+        </FieldScroller>
       ) : (
         <View style={[styles.content, styles.fixedContent]}>{children}</View>
       )}
       {footer ? (
         <View style={styles.footer}>
-          {footer}
+          <FontScaleCap>{footer}</FontScaleCap>
           <DoubleTapGuard />
         </View>
       ) : null}
@@ -56,7 +53,6 @@ export function Screen({
 const styles = StyleSheet.create({
   screen: { flex: 1, width: '100%', maxWidth: sizes.maxContentWidth, alignSelf: 'center' },
   content: { gap: sizes.gutter, paddingHorizontal: sizes.screenPadding, paddingTop: space.xs },
-  scrollContainer: { flexGrow: 1 },
   scrollingContent: { flexGrow: 1, paddingBottom: space.md },
   fixedContent: { flex: 1 },
   footer: {

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { maxFontScales, sizes, space } from '@/theme';
+import { sizes, space } from '@/theme';
 import { IconButton } from './IconButton';
-import { Text } from './Text';
+import { FontScaleCap, Text } from './Text';
 
 export interface ScreenHeaderProps {
   title: string;
@@ -14,31 +14,24 @@ export interface ScreenHeaderProps {
 
 export function ScreenHeader({ title, subtitle, onBack, headerAction }: ScreenHeaderProps) {
   return (
-    <View style={styles.header}>
-      {onBack && (
-        <IconButton icon="chevron-back" label="Back" onPress={onBack} style={styles.back} />
-      )}
-      <View style={[styles.titles, onBack && styles.compactTitles]}>
-        <Text
-          role="heading"
-          variant={onBack ? 'section' : 'title'}
-          maxFontSizeMultiplier={maxFontScales.display}
-        >
-          {title}
-        </Text>
-        {subtitle !== undefined && (
-          <Text
-            variant="small"
-            color="muted"
-            numberOfLines={2}
-            maxFontSizeMultiplier={maxFontScales.display}
-          >
-            {subtitle}
-          </Text>
+    <FontScaleCap>
+      <View style={styles.header}>
+        {onBack && (
+          <IconButton icon="chevron-back" label="Back" onPress={onBack} style={styles.back} />
         )}
+        <View style={[styles.titles, onBack && styles.compactTitles]}>
+          <Text role="heading" variant={onBack ? 'section' : 'title'}>
+            {title}
+          </Text>
+          {subtitle !== undefined && (
+            <Text variant="small" color="muted" numberOfLines={2}>
+              {subtitle}
+            </Text>
+          )}
+        </View>
+        {headerAction}
       </View>
-      {headerAction}
-    </View>
+    </FontScaleCap>
   );
 }
 

@@ -1,9 +1,12 @@
-import { useEffect } from 'react';
+import { useFocusEffect } from 'expo-router';
+import { useCallback } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
-/** Speaks `message` whenever it changes. VoiceOver and TalkBack do not announce `role="alert"`. */
-export function useAnnouncement(message: string | null | undefined): void {
-  useEffect(() => {
-    if (message) AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+/** Speaks `message` while its screen has focus. Phones do not announce `role="alert"`. */
+export function useAnnouncement(message: string | null): void {
+  useFocusEffect(
+    useCallback(() => {
+      if (message) AccessibilityInfo.announceForAccessibility(message);
+    }, [message]),
+  );
 }

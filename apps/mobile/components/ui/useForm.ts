@@ -5,21 +5,24 @@ import type { FormResult } from '@/lib/form';
 
 /**
  * Binds text fields to `parseForm`. A field's error shows once the field has lost focus or the
- * form was submitted, and hides again while the field is being corrected.
+ * form was submitted, and hides again while the field is being corrected. A field follows
+ * `getDefaultTexts` until the user edits it.
  */
 export function useForm<Texts extends Record<keyof Texts, string>, Value>(
-  initialTexts: Texts,
+  getDefaultTexts: (edits: Partial<Texts>) => Texts,
   parseForm: (texts: Texts) => FormResult<Value, keyof Texts>,
 ) {
-  const [texts, setTexts] = useState(initialTexts);
+  const [edits, setEdits] = useState<Partial<Texts>>({});
   const [checkedNames, setCheckedNames] = useState<readonly (keyof Texts)[]>([]);
   const [isSubmitted, setIsSubmitted] = useState(false);
-  const inputs = useRef(new Map<keyof Texts, TextInput | null>());
+  const inputsRef = useRef(new Map<keyof Texts, TextInput | null>());
+  const defaultTexts = getDefaultTexts(edits);
+  const texts = { ...defaultTexts, ...edits };
   const result = parseForm(texts);
   const errors = 'errors' in result ? result.errors : undefined;
 
   function updateTexts(changes: Partial<Texts>) {
-    setTexts((current) => ({ ...current, ...changes }));
+    setEdits((current) => ({ ...current, ...changes }));
     setCheckedNames((names) => names.filter((name) => !(name in changes)));
   }
 
@@ -30,7 +33,7 @@ export function useForm<Texts extends Record<keyof Texts, string>, Value>(
   function bindField(name: keyof Texts) {
     return {
       ref: (input: TextInput | null) => {
-        inputs.current.set(name, input);
+        inputsRef.current.set(name, input);
       },
       value: texts[name],
       error: getError(name),
@@ -50,9 +53,9 @@ export function useForm<Texts extends Record<keyof Texts, string>, Value>(
     }
     const invalidNames = Object.keys(result.errors) as (keyof Texts)[];
     setCheckedNames(invalidNames);
-    if (invalidNames[0] !== undefined) inputs.current.get(invalidNames[0])?.focus();
+    if (invalidNames[0] !== undefined) inputsRef.current.get(invalidNames[0])?.focus();
   }
 
-  const hasUnsavedChanges = !isSubmitted && !isEqual(texts, initialTexts);
-  return { texts, errors, hasUnsavedChanges, updateTexts, getError, bindField, submitForm };
+  const hasUnsavedChanges = !isSubmitted && !isEqual(texts, defaultTexts);
+  return { texts, errors, hasUnsavedChanges, updateTexts, bindField, submitForm };
 }

@@ -6,12 +6,12 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import type { StepTest } from '@/db/schemas';
 import { formatReferenceHeader } from '@/lib/dates';
-import { space } from '@/theme';
+import { maxFontScales, space } from '@/theme';
 
 export function ReferenceLink({ test, isPinned }: { test: StepTest; isPinned: boolean }) {
   return (
     <Touchable onPress={() => openTest(test.id)} style={styles.link}>
-      <Text variant="small" style={styles.text}>
+      <Text variant="small" maxFontSizeMultiplier={maxFontScales.display} style={styles.text}>
         {formatReferenceHeader(test.date)}
       </Text>
       <Icon name="chevron-forward" size={16} color="muted" />

@@ -5,7 +5,7 @@ import { Notice } from '@/components/ui/Notice';
 import { Segments } from '@/components/ui/Segments';
 import type { StepTest } from '@/db/schemas';
 import { ZONE_SYSTEM_LABELS } from '@/lib/labels';
-import { ZONE_FAILURES } from '@/lib/zones/zoneCatalog';
+import { ZONE_FAILURES } from '@/lib/zones/zoneFailures';
 import { buildZoneTable } from '@/lib/zones/zoneTable';
 import { useLog, useLogActions } from '@/state/LogProvider';
 import { selectResultsByTest } from '@/state/selectors';

@@ -1,12 +1,14 @@
 import { LactateChartCard } from '@/components/charts/LactateChartCard';
 import { ListCard } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
+import { useSizeClass } from '@/components/ui/useSizeClass';
 import type { StepTest, TestResults } from '@/db/schemas';
 import { listFoundThresholds } from '@/lib/thresholds';
 import type { ZoneTable } from '@/lib/zones/zoneTable';
+import { ReliabilityNotice } from './ReliabilityNotice';
 import { ZoneListRow } from './ZoneListRow';
 
-const CHART_HEIGHT = 112;
+const CHART_HEIGHTS = { compact: 88, regular: 112 };
 
 interface ZoneListProps {
   test: StepTest;
@@ -15,10 +17,12 @@ interface ZoneListProps {
 }
 
 export function ZoneList({ test, results, table }: ZoneListProps) {
+  const sizeClass = useSizeClass();
   return (
     <>
+      <ReliabilityNotice test={test} results={results} />
       <LactateChartCard
-        height={CHART_HEIGHT}
+        height={CHART_HEIGHTS[sizeClass]}
         test={test}
         thresholds={listFoundThresholds(results)}
         bands={table.rows.map(({ zone, color }) => ({ ...zone, color }))}

@@ -2,11 +2,16 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { useScaledWidth } from '@/components/ui/useSizeClass';
 import type { StepTest } from '@/db/schemas';
 import { joinDetails } from '@/lib/format';
 import { describeZoneMeasurement } from '@/lib/zones/zoneMeasurement';
 import type { ZoneRow } from '@/lib/zones/zoneTable';
 import { colors, radii, sizes, space } from '@/theme';
+import { ZoneRowText } from './ZoneRowText';
+
+/** The screen width at which the longest name fits beside the longest range. */
+const MIN_COLUMNS_WIDTHS = { watts: 320, secPerKm: 350, secPer100m: 370 };
 
 interface ZoneListRowProps {
   test: StepTest;
@@ -31,6 +36,7 @@ function ZoneMeasurement({ test, row }: ZoneListRowProps) {
 
 export function ZoneListRow({ test, row }: ZoneListRowProps) {
   const [isExpanded, setIsExpanded] = useState(false);
+  const isStacked = useScaledWidth() < MIN_COLUMNS_WIDTHS[test.unit];
   const isEmpty = row.intensityRange === null;
   return (
     <View>
@@ -45,35 +51,7 @@ export function ZoneListRow({ test, row }: ZoneListRowProps) {
             {row.number}
           </Text>
         </View>
-        <View style={styles.lines}>
-          <View style={styles.line}>
-            <Text variant="strong">{row.name}</Text>
-            <Text variant="figure" color={isEmpty ? 'muted' : 'text'} style={styles.range}>
-              {row.intensityRange ?? 'Empty'}
-            </Text>
-          </View>
-          <View style={styles.detailLine}>
-            <Text variant="small" color="muted" style={styles.purpose}>
-              {row.purpose}
-            </Text>
-            <View>
-              {row.speedRange !== null && (
-                <Text variant="small" style={styles.range}>
-                  {row.speedRange}
-                </Text>
-              )}
-              {row.heartRateRange.length > 0 && (
-                <Text variant="small" style={styles.range}>
-                  {row.heartRateRange.map(({ text, isAbovePeak }) => (
-                    <Text key={text} variant="small" color={isAbovePeak ? 'muted' : 'heartRate'}>
-                      {text}
-                    </Text>
-                  ))}
-                </Text>
-              )}
-            </View>
-          </View>
-        </View>
+        <ZoneRowText row={row} isStacked={isStacked} />
       </Touchable>
       {isExpanded && !isEmpty && <ZoneMeasurement test={test} row={row} />}
     </View>
@@ -91,11 +69,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: space.sm,
   },
-  lines: { flex: 1 },
-  line: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.xs },
-  detailLine: { flexDirection: 'row', gap: space.sm },
-  purpose: { flex: 1 },
-  range: { marginLeft: 'auto', textAlign: 'right' },
   measurement: {
     marginBottom: space.sm,
     paddingHorizontal: sizes.gutter,

@@ -34,10 +34,10 @@ export interface LactateChartData {
   bands?: readonly { color: string; lowIntensity: number | null; highIntensity: number | null }[];
 }
 
-const MARGINS = { left: 24, top: 26, bottom: 22 };
+const MARGINS = { left: 24, right: 20, top: 26, bottom: 22 };
 const MIN_TICK_SPACING = { x: 42, y: 17 };
 const MAX_LACTATE_INTERVAL_COUNT = 5;
-/** A chart of fewer than two intensities leaves room for the steps to come. */
+/** With fewer than two intensities, the axis extends to this multiple of the first effort. */
 const INITIAL_EFFORT_RATIO = 1.5;
 
 function listEfforts({ test, pendingStep, thresholds = [] }: LactateChartData): number[] {
@@ -104,7 +104,7 @@ export function layoutLactateChart(data: LactateChartData, size: Size) {
   const heartRateMargin = hasHeartRate ? estimateLabelWidth(HEART_RATE.unitLabel) : 0;
   const area = {
     left: MARGINS.left,
-    right: size.width - Math.max(heartRateMargin, estimateLabelWidth(unitLabel)),
+    right: size.width - Math.max(MARGINS.right, heartRateMargin, estimateLabelWidth(unitLabel)),
     top: MARGINS.top,
     bottom: size.height - MARGINS.bottom,
   };

@@ -22,7 +22,7 @@ const UNREACHED_LT2: TestFields = { lt2Method: 'obla4', steps: TYPICAL_STEPS.sli
 
 test('lists the protocol', () => {
   const report = parseReport({ startIntensity: 150, increment: 30, massKg: 72.5 });
-  expect(getRows(report, 'Step duration')).toEqual(['4.0 min; 150 W; 30 W; –; 72.5 kg']);
+  expect(getRows(report, 'Step duration')).toEqual(['4 min; 150 W; 30 W; –; 72.5 kg']);
 });
 
 test('lists every step and marks the excluded ones', () => {

@@ -32,7 +32,7 @@ function formatIntensityCell(test: StepTest, intensity: number | null): string {
 export function formatProtocolTable(test: StepTest): string {
   const entryUnit = getEntryUnit(test);
   const row = [
-    formatCell(STEP_MINUTES, test.stepMinutes),
+    `${test.stepMinutes} ${STEP_MINUTES.unitLabel}`,
     test.startIntensity === null ? MISSING_VALUE : formatIntensity(entryUnit, test.startIntensity),
     formatCell(INCREMENTS[entryUnit], test.increment),
     formatCell(LACTATE, test.restingLactate),

@@ -11,7 +11,7 @@ import { createKeypadState, findVisibleErrors, reduceKeypad } from './keypadStat
 const CONTROL_EVENTS = {
   '<': { type: 'backspace' },
   '>': { type: 'next' },
-  '!': { type: 'saveRefused' },
+  '!': { type: 'validationFailed' },
 };
 
 /** In `keys`, "<" is Backspace, ">" is Next and "!" is a refused save. */
@@ -83,6 +83,18 @@ describe('errors', () => {
       activeField: 'lactate',
       errors: { lactate: 'Enter the lactate, 0.3–25.0 mmol/L.' },
     });
+  });
+
+  test('retyping after a refused save replaces the invalid value', () => {
+    expect(pressKeys('>36!3.6').texts.lactate).toBe('3.6');
+  });
+
+  test('typing after a refused save continues an unfinished value', () => {
+    expect(pressKeys('>0.!9').texts.lactate).toBe('0.9');
+  });
+
+  test('Backspace after a refused save removes one character', () => {
+    expect(pressKeys('>2.45!<').texts.lactate).toBe('2.4');
   });
 
   test('typing after a refused save clears its error', () => {

@@ -14,10 +14,10 @@ export interface KeypadState {
   activeField: FieldName;
   /** The active field's whole text is selected, so the next key replaces it. */
   isTextSelected: boolean;
-  /** The last event completed a heart rate and moved on, so a habitual "Next" is ignored. */
+  /** The last event completed a heart rate and moved on, so one "Next" is ignored. */
   hasAutoAdvanced: boolean;
-  /** A save was refused, and nothing has been typed since. */
-  isSaveRefused: boolean;
+  /** A save failed validation, and nothing has been typed since. */
+  hasValidationFailed: boolean;
 }
 
 export type KeypadEvent =
@@ -27,12 +27,18 @@ export type KeypadEvent =
   | { type: 'focus'; field: FieldName }
   /** A hardware keyboard or a paste changed a field's text. */
   | { type: 'text'; field: FieldName; text: string }
-  | { type: 'saveRefused' };
+  | { type: 'validationFailed' };
 
 export type FieldErrors = Partial<Record<FieldName, string>>;
 
 export function createKeypadState(texts: FieldTexts, activeField: FieldName): KeypadState {
-  return { texts, activeField, isTextSelected: true, hasAutoAdvanced: false, isSaveRefused: false };
+  return {
+    texts,
+    activeField,
+    isTextSelected: true,
+    hasAutoAdvanced: false,
+    hasValidationFailed: false,
+  };
 }
 
 function focusField(config: KeypadConfig, state: KeypadState, field: FieldName): KeypadState {
@@ -63,12 +69,22 @@ function setText(config: KeypadConfig, state: KeypadState, field: FieldName, tex
   return { ...focusField(config, typedState, followingField), hasAutoAdvanced: true };
 }
 
-function refuseSave(config: KeypadConfig, state: KeypadState): KeypadState {
-  const refusedState = { ...state, isSaveRefused: true };
-  const errors = findVisibleErrors(config, refusedState);
-  const invalidField = config.editableFields.find((field) => errors[field]);
-  if (!invalidField || errors[state.activeField]) return refusedState;
-  return focusField(config, refusedState, invalidField);
+function isUnfinished(config: KeypadConfig, state: KeypadState, field: FieldName): boolean {
+  const text = state.texts[field];
+  const isBeingTyped = field === state.activeField && !state.isTextSelected;
+  return (
+    text === '' || (isBeingTyped && canBecomeValid(getFieldQuantity(config.entryUnit, field), text))
+  );
+}
+
+function showValidationErrors(config: KeypadConfig, state: KeypadState): KeypadState {
+  const failedState = { ...state, hasValidationFailed: true };
+  const errors = findVisibleErrors(config, failedState);
+  // An unfinished value is continued. Any other invalid text is selected, so retyping replaces it.
+  if (errors[state.activeField] && isUnfinished(config, state, state.activeField))
+    return failedState;
+  const invalidField = [state.activeField, ...config.editableFields].find((field) => errors[field]);
+  return invalidField ? focusField(config, failedState, invalidField) : failedState;
 }
 
 export function reduceKeypad(
@@ -84,7 +100,7 @@ export function reduceKeypad(
     case 'backspace':
       return state.hasAutoAdvanced
         ? setText(config, state, 'heartRate', texts.heartRate.slice(0, -1))
-        : setText(config, state, activeField, keptText.slice(0, -1));
+        : setText(config, state, activeField, texts[activeField].slice(0, -1));
     case 'text':
       return setText(config, state, event.field, event.text);
     case 'focus':
@@ -93,24 +109,20 @@ export function reduceKeypad(
       return state.hasAutoAdvanced
         ? { ...state, hasAutoAdvanced: false }
         : focusField(config, state, getFollowingField(config, activeField) ?? 'intensity');
-    case 'saveRefused':
-      return refuseSave(config, state);
+    case 'validationFailed':
+      return showValidationErrors(config, state);
   }
 }
 
-/** Until a save is refused, a field that is empty or on its way to a valid value has no error. */
+/** Until validation fails, a field that is empty or on its way to a valid value has no error. */
 export function findVisibleErrors(config: KeypadConfig, state: KeypadState): FieldErrors {
   const parsedFields = parseFields(config.entryUnit, state.texts);
   const errors: FieldErrors = {};
   for (const field of config.editableFields) {
     const parsed = parsedFields[field];
     if ('value' in parsed) continue;
-    const text = state.texts[field];
-    const isBeingTyped = field === state.activeField && !state.isTextSelected;
-    const isUnfinished =
-      text === '' ||
-      (isBeingTyped && canBecomeValid(getFieldQuantity(config.entryUnit, field), text));
-    if (state.isSaveRefused || !isUnfinished) errors[field] = parsed.error;
+    if (state.hasValidationFailed || !isUnfinished(config, state, field))
+      errors[field] = parsed.error;
   }
   return errors;
 }

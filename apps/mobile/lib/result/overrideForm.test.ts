@@ -21,3 +21,7 @@ test('outside the tested range, the typed heart rate is kept', () => {
 test("an intensity outside the unit's range is refused", () => {
   expect(readForm('2001').result).toEqual({ errors: { intensity: 'Power must be 20–2000 W.' } });
 });
+
+test('a half-typed power is not previewed as outside the test', () => {
+  expect(readForm('26')).toMatchObject({ previewIntensity: null, isOutsideTest: false });
+});

@@ -1,4 +1,4 @@
-import { interpolateReading } from '@millimole/physiology';
+import { interpolateReading, toEffort } from '@millimole/physiology';
 import type { StepTest, ThresholdResult } from '@/db/schemas';
 import { combineFields, getValueOrNull } from '../form';
 import { formatIntensityValue, formatOptionalValue } from '../format';
@@ -14,6 +14,11 @@ export function getOverrideTexts(test: StepTest, result: ThresholdResult | undef
     heartRate: formatOptionalValue(HEART_RATE, result?.manualHeartRate ?? null),
     lactate: '',
   };
+}
+
+/** Such a value is probably half typed, like 26 for 265, so it is not previewed. */
+function isFarBelowTest({ unit, steps }: StepTest, intensity: number): boolean {
+  return steps.every((step) => toEffort(unit, intensity) < toEffort(unit, step.intensity) / 2);
 }
 
 /** Reads an override's `texts`. Heart rate is typed only where the steps cannot give one. */
@@ -39,6 +44,7 @@ export function readOverrideForm(test: StepTest, texts: FieldTexts) {
     intensity: fields.intensity,
     heartRate: isHeartRateEditable ? fields.heartRate : { value: null },
   });
-  const isOutsideTest = intensity !== null && reading === null;
-  return { config, readOnlyTexts, intensity, isOutsideTest, result };
+  const previewIntensity = intensity === null || isFarBelowTest(test, intensity) ? null : intensity;
+  const isOutsideTest = previewIntensity !== null && reading === null;
+  return { config, readOnlyTexts, previewIntensity, isOutsideTest, result };
 }

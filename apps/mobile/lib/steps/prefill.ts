@@ -1,8 +1,8 @@
 import findLast from 'lodash/findLast';
-import type { Step, StepTest } from '@/db/schemas';
-import { formatIntensityValue, formatOptionalValue, formatValue, roundDecimal } from '../format';
+import type { StepTest } from '@/db/schemas';
+import { formatOptionalValue, roundDecimal } from '../format';
 import type { FieldTexts } from '../keypad/fields';
-import { HEART_RATE, INTENSITIES, isInRange, LACTATE } from '../limits';
+import { INTENSITIES, isInRange } from '../limits';
 import { getEntryUnit, isPaceUnit, toEntryValue } from '../units';
 
 /** The next step's intensity in the entry unit, or null when the test gives no basis for one. */
@@ -24,12 +24,4 @@ function predictEntryValue(test: StepTest): number | null {
 export function prefillNewStep(test: StepTest): FieldTexts {
   const intensity = formatOptionalValue(INTENSITIES[getEntryUnit(test)], predictEntryValue(test));
   return { intensity, heartRate: '', lactate: '' };
-}
-
-export function formatStepTexts(test: StepTest, step: Step): FieldTexts {
-  return {
-    intensity: formatIntensityValue(getEntryUnit(test), step.intensity),
-    heartRate: formatOptionalValue(HEART_RATE, step.heartRate),
-    lactate: formatValue(LACTATE, step.lactate),
-  };
 }

@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { buildTest } from '../../../../test/builders';
-import { describeTestStatus, findOrderWarning, listQuestionableSteps } from './stepMessages';
+import { describeTestStatus, findIntensityWarning } from './stepMessages';
 
 function buildLactateTest(lactates) {
   return buildTest({
@@ -8,32 +8,32 @@ function buildLactateTest(lactates) {
   });
 }
 
-describe('findOrderWarning', () => {
+describe('findIntensityWarning', () => {
   test('is silent for a harder step', () => {
-    expect(findOrderWarning(buildLactateTest([1, 2]), 2, 121)).toBeUndefined();
+    expect(findIntensityWarning(buildLactateTest([1, 2]), 2, 121)).toBeUndefined();
   });
 
   test('says that a repeated intensity is averaged', () => {
-    expect(findOrderWarning(buildLactateTest([1, 2]), 2, 120)).toBe(
+    expect(findIntensityWarning(buildLactateTest([1, 2]), 2, 120)).toBe(
       'Intensity does not rise from step 2. The two are averaged.',
     );
   });
 
   test('warns about a slower pace', () => {
     const paceTest = buildTest({ unit: 'secPerKm', steps: [{ intensity: 300, lactate: 1 }] });
-    expect(findOrderWarning(paceTest, 1, 310)).toContain('does not rise');
+    expect(findIntensityWarning(paceTest, 1, 310)).toContain('does not rise');
+  });
+
+  test('warns about an implausible jump', () => {
+    expect(findIntensityWarning(buildLactateTest([1, 2]), 2, 1140)).toContain(
+      'jumps far above step 2',
+    );
   });
 
   test('ignores a left-out previous step', () => {
     const steps = [{ intensity: 900, lactate: 1, excluded: true }];
-    expect(findOrderWarning(buildTest({ steps }), 1, 120)).toBeUndefined();
+    expect(findIntensityWarning(buildTest({ steps }), 1, 120)).toBeUndefined();
   });
-});
-
-test('a reading with several signs gets only the most specific message', () => {
-  expect(listQuestionableSteps(buildLactateTest([1, 1.2, 20, 3.1]))).toMatchObject([
-    { step: { index: 2 }, message: 'Lactate jumps to 20.0. Did you mean 2.0?' },
-  ]);
 });
 
 describe('describeTestStatus', () => {

@@ -1,4 +1,4 @@
-import { findPeakHeartRate, type Zone } from '@millimole/physiology';
+import { findPeakHeartRate, MAX_HEART_RATE, type Zone } from '@millimole/physiology';
 import type { StepTest, TestResults } from '@/db/schemas';
 import { formatHeartRate } from '../format';
 import { INTENSITIES } from '../limits';
@@ -39,6 +39,8 @@ export function listHeartRateNotes(
     notes.push(
       `This test has no heart rate at ${kindsWithoutHeartRate}: ${advice} where a range is missing.`,
     );
+  } else if (hasUnknownBound && notes.length === 0) {
+    notes.push(`Bounds above ${formatHeartRate(MAX_HEART_RATE)} are not shown: ${advice} there.`);
   }
   const hasCollapsedRange = rows.some(
     ({ zone, intensityRange, heartRateRange }) =>

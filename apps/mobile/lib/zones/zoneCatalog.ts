@@ -1,5 +1,4 @@
-import type { ZoneFailure, ZoneLabel } from '@millimole/physiology';
-import type { ThresholdKind } from '@/db/schemas';
+import type { ZoneLabel } from '@millimole/physiology';
 import { zoneColors } from '@/theme';
 
 export interface ZoneDescription {
@@ -31,27 +30,4 @@ export const ZONE_CATALOG: Record<ZoneLabel, ZoneDescription> = {
   '6 VO2': { name: 'VO2', purpose: 'A few minutes', color: orange },
   '7 Anaerobic': { name: 'Anaerobic', purpose: 'About a minute', color: red },
   '8 Sprint': { name: 'Sprint', purpose: 'Seconds, all out', color: fuchsia },
-};
-
-/** For each reason that a test gives no zones: its explanation, and the thresholds to enter. */
-export const ZONE_FAILURES: Record<
-  ZoneFailure['error'],
-  { message: string; kinds: ThresholdKind[] }
-> = {
-  'LT1 is missing': {
-    message: 'This test found no LT1, which these zones need. The 7-zone system needs LT2 alone.',
-    kinds: ['LT1'],
-  },
-  'LT2 is missing': {
-    message: 'This test found no LT2, which every zone system needs.',
-    kinds: ['LT2'],
-  },
-  'LT1 and LT2 are missing': {
-    message: 'This test found neither threshold, and these zones need both.',
-    kinds: ['LT1', 'LT2'],
-  },
-  'LT1 not below LT2': {
-    message: 'These zones need LT1 to be the easier of the two thresholds.',
-    kinds: ['LT1', 'LT2'],
-  },
 };

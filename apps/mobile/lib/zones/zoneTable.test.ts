@@ -1,4 +1,4 @@
-import { ZONE_SYSTEMS } from '@millimole/physiology';
+import { interpolateReading, ZONE_SYSTEMS } from '@millimole/physiology';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { buildTest, TYPICAL_STEPS } from '../../../../test/builders';
@@ -9,12 +9,14 @@ const STEPS_WITHOUT_HEART_RATE = TYPICAL_STEPS.map((step) => ({ ...step, heartRa
 
 /** `lt1` and `lt2` are [intensity, heartRate]. The default steps peak at 180 bpm. */
 function buildTable(system, lt1, lt2, testFields) {
+  const stepTest = buildTest(testFields);
   const [LT1, LT2] = [lt1, lt2].map(([intensity, heartRate = null], index) => ({
     kind: `LT${index + 1}`,
     intensity,
     heartRate,
+    lactate: interpolateReading(stepTest, intensity)?.lactate ?? null,
   }));
-  return buildZoneTable(system, buildTest(testFields), { LT1, LT2 });
+  return buildZoneTable(system, stepTest, { LT1, LT2 });
 }
 
 function listHeartRateTexts({ rows }) {
@@ -48,7 +50,7 @@ describe('intensity ranges', () => {
     expect(buildTable('eight', [240], [250]).rows[3]).toMatchObject({
       name: 'Sub-threshold',
       intensityRange: null,
-      purpose: 'LT1 is too close to LT2 to leave room',
+      purpose: 'LT1 is too close to LT2 for a power range',
     });
   });
 
@@ -105,6 +107,19 @@ describe('heart-rate ranges', () => {
     ],
   ])('note: %s', (note, system, lt1, lt2) => {
     expect(buildTable(system, lt1, lt2).notes).toEqual([note]);
+  });
+
+  test('the 7-zone notes ignore a missing heart rate at LT1', () => {
+    expect(buildTable('seven', [200], [320, 205]).notes).toEqual([
+      '* Above the 180 bpm reached in this test: go by power.',
+    ]);
+  });
+
+  test('a heart rate typed inside the tested range counts towards the peak', () => {
+    const steps = STEPS_WITHOUT_HEART_RATE.with(0, TYPICAL_STEPS[0]);
+    expect(listHeartRateTexts(buildTable('three', [200, 140], [260, 165], { steps }))[1]).toBe(
+      '140–165 bpm',
+    );
   });
 
   test('a test without heart rates says so', () => {

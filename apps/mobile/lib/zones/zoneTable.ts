@@ -1,11 +1,13 @@
 import {
   buildZones,
   findPeakHeartRate,
+  usesAnchor,
   type Zone,
   type ZoneFailure,
   type ZoneSystem,
 } from '@millimole/physiology';
 import type { StepTest, TestResults } from '@/db/schemas';
+import { INTENSITIES } from '../limits';
 import { isFound, listFoundThresholds } from '../thresholds';
 import { listHeartRateNotes } from './heartRateNotes';
 import { ZONE_CATALOG, type ZoneDescription } from './zoneCatalog';
@@ -28,7 +30,17 @@ export interface ZoneTable {
   notes: string[];
 }
 
-const EMPTY_ZONE_REASON = 'LT1 is too close to LT2 to leave room';
+/**
+ * A heart rate typed with an override counts as a reading when the override is inside the tested
+ * range, or when no step has a heart rate.
+ */
+function findHighestHeartRate(test: StepTest, results: TestResults): number {
+  const stepPeak = findPeakHeartRate(test);
+  const thresholds = listFoundThresholds(results).filter(
+    ({ lactate }) => stepPeak === null || lactate !== null,
+  );
+  return Math.max(stepPeak ?? 0, ...thresholds.map(({ heartRate }) => heartRate ?? 0));
+}
 
 /** The zones of a complete test as the Zones screen and the report show them. */
 export function buildZoneTable(
@@ -43,17 +55,15 @@ export function buildZoneTable(
   });
   if ('error' in zones) return zones;
 
-  // When no step has a heart rate, the highest known one is one typed with an override.
-  const peakHeartRate =
-    findPeakHeartRate(test) ??
-    Math.max(...listFoundThresholds(results).map((threshold) => threshold.heartRate ?? 0));
+  const peakHeartRate = findHighestHeartRate(test, results);
+  const intensityName = INTENSITIES[test.unit].name.toLowerCase();
 
   const rows = zones.map((zone, index): ZoneRow => {
     const intensityRange = formatIntensityRange(test.unit, zone);
     const isEmpty = intensityRange === null;
     return {
       ...ZONE_CATALOG[zone.label],
-      ...(isEmpty && { purpose: EMPTY_ZONE_REASON }),
+      ...(isEmpty && { purpose: `LT1 is too close to LT2 for a ${intensityName} range` }),
       zone,
       number: index + 1,
       intensityRange,
@@ -61,5 +71,6 @@ export function buildZoneTable(
       heartRateRange: formatHeartRateRange(zone, peakHeartRate),
     };
   });
-  return { rows, notes: listHeartRateNotes(test, results, rows, peakHeartRate) };
+  const usedResults = usesAnchor(system, 'lt1') ? results : { LT2: results.LT2 };
+  return { rows, notes: listHeartRateNotes(test, usedResults, rows, peakHeartRate) };
 }

@@ -31,7 +31,7 @@ describe('load', () => {
   it('reads only the active athlete', async () => {
     const { actions, storage } = createTestLog(createMemoryStorage(buildEntries()));
     const get = vi.spyOn(storage, 'get');
-    await actions.load();
+    await actions.loadLog();
     expect(get.mock.calls.flat()).toEqual(LAUNCH_KEYS);
   });
 
@@ -42,7 +42,7 @@ describe('load', () => {
       if (key === failingKey) throw new Error('Read failed');
       return entries[key] ?? null;
     });
-    await actions.load();
+    await actions.loadLog();
     actions.addAthlete(createId(), athleteA);
     actions.updateSettings({ zoneSystem: 'eight' });
     await flushSaves();
@@ -53,8 +53,8 @@ describe('load', () => {
   it('succeeds on retry after a failed read', async () => {
     const { actions, getState, storage } = createTestLog(createMemoryStorage(buildEntries()));
     vi.spyOn(storage, 'get').mockRejectedValueOnce(new Error('Read failed'));
-    await actions.load();
-    await actions.load();
+    await actions.loadLog();
+    await actions.loadLog();
     expect(selectTests(getState())).toEqual([draftTest, completeTest]);
   });
 
@@ -70,7 +70,7 @@ describe('load', () => {
   it('keeps unsaved edits when called again', async () => {
     const { actions, getState } = await openLog(buildEntries());
     actions.deleteTest(draftTest.id);
-    await actions.load();
+    await actions.loadLog();
     expect(selectTests(getState())).toEqual([completeTest]);
   });
 });

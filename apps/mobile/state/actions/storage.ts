@@ -16,7 +16,7 @@ export function createStorageActions(context: ActionContext): StorageActions {
   }
 
   return {
-    load: () =>
+    loadLog: () =>
       queue.enqueueTask(async () => {
         // A second load would discard unsaved edits.
         if (store.getState().loadStatus === 'ready') return;

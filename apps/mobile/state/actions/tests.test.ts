@@ -9,7 +9,7 @@ import {
   draftTest,
   setUpLogTests,
 } from '../../../../test/storageModel/sampleStore';
-import { selectFirstStepDraft, selectTest, selectTestResults, selectTests } from '../selectors';
+import { selectStepDrafts, selectTest, selectTestResults, selectTests } from '../selectors';
 
 setUpLogTests();
 
@@ -101,7 +101,7 @@ it('discards step drafts and the undoable deletion on finishing', async () => {
   actions.deleteStep(completeTest.id, firstStep.id);
   actions.saveStepDraft(buildStepDraft({ testId: completeTest.id }));
   actions.finishTest(completeTest.id);
-  expect(selectFirstStepDraft(getState(), completeTest.id)).toBeUndefined();
+  expect(selectStepDrafts(getState(), completeTest.id)).toEqual([]);
   expect(getState().deletedStep).toBeNull();
 });
 

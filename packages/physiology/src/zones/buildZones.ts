@@ -2,7 +2,7 @@ import { isAbove, isAtLeast, isEqual } from '../decimal';
 import { isLt1BelowLt2, toEffort, toIntensity, type IntensityUnit } from '../effort';
 import { MAX_HEART_RATE } from '../limits';
 import type { Threshold } from '../types';
-import { ANCHOR_NAMES, getZoneTable, usesAnchor } from './systems';
+import { ANCHOR_NAMES, getZoneDefinitions, usesAnchor } from './systems';
 import type { AnchorName, Boundary, ZoneLabel, ZoneSystem } from './systems';
 
 /** `lowIntensity` is the easier end, so for a pace it is the larger number. Open ends are null. */
@@ -44,7 +44,7 @@ export function buildZones(
 
   const intensities = computeIntensityBounds(system, input);
   const heartRates = computeHeartRateBounds(system, input);
-  return getZoneTable(system).map(({ label }, index) => ({
+  return getZoneDefinitions(system).map(({ label }, index) => ({
     label,
     lowIntensity: intensities[index - 1] ?? null,
     highIntensity: intensities[index] ?? null,
@@ -90,7 +90,7 @@ function computeHeartRateBounds(system: ZoneSystem, input: ZoneInput): Bound[] {
 
 /** Each zone's upper bound, capped at those above it so that no zone runs backwards. */
 function computeUpperBounds(system: ZoneSystem, anchors: AnchorValues): Bound[] {
-  const bounds = getZoneTable(system).map(
+  const bounds = getZoneDefinitions(system).map(
     ({ upperBoundary }) => upperBoundary && evaluateBoundary(upperBoundary, anchors),
   );
   return bounds.map((bound, index) => {

@@ -13,7 +13,7 @@ interface ZoneDefinition<Label extends string = string> {
   upperBoundary: Boundary | null;
 }
 
-const ZONE_TABLES = {
+const ZONE_DEFINITIONS = {
   three: [
     { label: 'Z1', upperBoundary: { lt1: 100 } },
     { label: 'Z2', upperBoundary: { lt2: 100 } },
@@ -42,13 +42,13 @@ const ZONE_TABLES = {
   ],
 } as const satisfies Record<ZoneSystem, readonly ZoneDefinition[]>;
 
-export type ZoneLabel = (typeof ZONE_TABLES)[ZoneSystem][number]['label'];
+export type ZoneLabel = (typeof ZONE_DEFINITIONS)[ZoneSystem][number]['label'];
 
 /** The zones of `system`, easiest first. */
-export function getZoneTable(system: ZoneSystem): readonly ZoneDefinition<ZoneLabel>[] {
-  return ZONE_TABLES[system];
+export function getZoneDefinitions(system: ZoneSystem): readonly ZoneDefinition<ZoneLabel>[] {
+  return ZONE_DEFINITIONS[system];
 }
 
 export function usesAnchor(system: ZoneSystem, name: AnchorName): boolean {
-  return getZoneTable(system).some((zone) => zone.upperBoundary?.[name] !== undefined);
+  return getZoneDefinitions(system).some((zone) => zone.upperBoundary?.[name] !== undefined);
 }

@@ -1,4 +1,6 @@
+import { openTest } from '@/components/shell/navigation';
 import { StartTestButton } from '@/components/tests/StartTestButton';
+import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { Segments } from '@/components/ui/Segments';
@@ -11,12 +13,13 @@ import { PinNotice } from './PinNotice';
 import { ReferenceLink } from './ReferenceLink';
 import { ReferenceZones } from './ReferenceZones';
 
-export function Zones() {
+export function ZonesScreen() {
   const athlete = useLog(selectActiveAthlete);
   const tests = useLog(selectTests);
   const settings = useLog((log) => log.settings);
   const { setZoneSport } = useLogActions();
   const reference = resolveReference(tests, settings);
+  const draftTest = tests.find((test) => test.status === 'draft');
 
   return (
     <Screen
@@ -47,7 +50,11 @@ export function Zones() {
           title="Complete a test to see zones"
           message="Zones are calculated from the thresholds of your latest test."
         >
-          <StartTestButton />
+          {draftTest ? (
+            <Button label="Continue the draft" onPress={() => openTest(draftTest.id)} />
+          ) : (
+            <StartTestButton />
+          )}
         </EmptyState>
       )}
     </Screen>
