@@ -32,13 +32,20 @@ export function LogProvider({ storage, sharing, children }: LogProviderProps) {
 
 function useLogContext(): Log {
   const log = use(LogContext);
-  if (!log) throw new Error('useLog and useLogActions require a LogProvider ancestor');
+  if (!log) throw new Error('The log hooks require a LogProvider ancestor');
   return log;
 }
 
 /** `selector` must return the same reference for the same state. */
 export function useLog<T>(selector: (state: LogState) => T): T {
   return useStore(useLogContext().store, selector);
+}
+
+/** Returns what `selector` gave at mount. Later changes of the log cause no render. */
+export function useInitialLog<T>(selector: (state: LogState) => T): T {
+  const { store } = useLogContext();
+  const [value] = useState(() => selector(store.getState()));
+  return value;
 }
 
 export function useLogActions(): LogActions {

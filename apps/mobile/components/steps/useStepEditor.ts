@@ -1,6 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 import isEqual from 'lodash/isEqual';
-import { useEffect, useState } from 'react';
+import { useEffect, useReducer, useState } from 'react';
 import { returnToTest } from '@/components/shell/navigation';
 import type { Step, StepDraft, StepTest } from '@/db/schemas';
 import { combineFields } from '@/lib/form';
@@ -14,7 +14,7 @@ import {
 import { prefillNewStep } from '@/lib/steps/prefill';
 import { formatStepTexts } from '@/lib/steps/stepFormat';
 import { getEntryUnit } from '@/lib/units';
-import { useLog, useLogActions } from '@/state/LogProvider';
+import { useInitialLog, useLogActions } from '@/state/LogProvider';
 import { selectStepDraft } from '@/state/selectors';
 
 function createEditorState(
@@ -39,8 +39,12 @@ export function useStepEditor(test: StepTest, step: Step | undefined, savedStepF
   const [initialTexts] = useState(() =>
     step ? formatStepTexts(test, step) : prefillNewStep(test),
   );
-  const draft = useLog((log) => selectStepDraft(log, testId, draftStepId));
-  const [state, setState] = useState(() => createEditorState(initialTexts, draft, savedStepField));
+  const draft = useInitialLog((log) => selectStepDraft(log, testId, draftStepId));
+  // `sendEvent` keeps its identity, so a key press does not render the keypad again.
+  const [state, sendEvent] = useReducer(
+    (current: KeypadState, event: KeypadEvent) => reduceKeypad(config, current, event),
+    createEditorState(initialTexts, draft, savedStepField),
+  );
   const { texts, activeField } = state;
   const fields = parseFields(config.entryUnit, texts);
   const isChanged = !isEqual(texts, initialTexts);
@@ -49,10 +53,6 @@ export function useStepEditor(test: StepTest, step: Step | undefined, savedStepF
     if (isChanged) saveStepDraft({ testId, stepId: draftStepId, texts, activeField });
     else discardStepDraft(testId, draftStepId);
   }, [texts, activeField, isChanged, testId, draftStepId, saveStepDraft, discardStepDraft]);
-
-  function sendEvent(event: KeypadEvent) {
-    setState((current) => reduceKeypad(config, current, event));
-  }
 
   function submitStep() {
     const result = combineFields(fields);

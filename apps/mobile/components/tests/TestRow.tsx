@@ -1,4 +1,5 @@
 import { StyleSheet, View, type AccessibilityProps } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
 import { openTest } from '@/components/shell/navigation';
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
@@ -24,11 +25,10 @@ interface TestRowProps extends AccessibilityProps {
 /** A test's date, sport and thresholds. */
 export function TestRow({ test, detail, ...touchableProps }: TestRowProps) {
   const isDraft = test.status === 'draft';
-  const summary = useLog((state) =>
-    isDraft
-      ? `${formatCount(test.steps.length, 'step')} so far`
-      : summarizeThresholds(test, selectTestResults(state, test.id)),
-  );
+  const results = useLog(useShallow((state) => selectTestResults(state, test.id)));
+  const summary = isDraft
+    ? `${formatCount(test.steps.length, 'step')} so far`
+    : summarizeThresholds(test, results);
   return (
     <Touchable onPress={() => openTest(test.id)} {...touchableProps}>
       <Card style={styles.card}>
