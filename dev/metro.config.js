@@ -1,0 +1,3 @@
+const createMetroConfig = require('../apps/mobile/createMetroConfig');
+
+module.exports = createMetroConfig(__dirname);
