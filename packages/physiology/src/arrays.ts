@@ -1,5 +1,7 @@
 export function sumBy<Item>(items: readonly Item[], getValue: (item: Item) => number): number {
-  return items.reduce((sum, item) => sum + getValue(item), 0);
+  let sum = 0;
+  for (const item of items) sum += getValue(item);
+  return sum;
 }
 
 /** `items` must not be empty. */

@@ -8,14 +8,14 @@ export function buildCurve(test: TestSteps): CurvePoint[] {
 }
 
 function averageSamples(samples: SampleGroup): CurvePoint {
-  const [{ effort, intensity }] = samples;
-  const heartRates = samples
-    .map((sample) => sample.heartRate)
-    .filter((heartRate) => heartRate !== null);
+  const [{ effort, intensity, lactate, heartRate }] = samples;
+  if (samples.length === 1) return { effort, intensity, lactate, heartRate };
+
+  const heartRates = samples.map((sample) => sample.heartRate).filter((value) => value !== null);
   return {
     effort,
     intensity,
     lactate: averageBy(samples, (sample) => sample.lactate),
-    heartRate: heartRates.length > 0 ? averageBy(heartRates, (heartRate) => heartRate) : null,
+    heartRate: heartRates.length > 0 ? averageBy(heartRates, (value) => value) : null,
   };
 }
