@@ -33,3 +33,16 @@ test('cancelling the delete question keeps the test', async ({ app }) => {
   await expect(app.getDialog()).toBeHidden();
   await expect(getTestRows(app)).toHaveCount(1);
 });
+
+test('scrolling reaches the oldest of many tests', async ({ app, page }) => {
+  const tests = Array.from({ length: 150 }, () => buildCyclingTest());
+  await app.launchWithRecords({ tests: [buildCyclingTest({ date: '2020-01-01' }), ...tests] });
+  await getTestRows(app).first().tap();
+  await app.tapButton('Back');
+  await getTestRows(app).first().hover();
+
+  await expect(async () => {
+    await page.mouse.wheel(0, 5000);
+    await expect(app.getText('2020-01-01')).toBeInViewport({ timeout: 200 });
+  }).toPass({ intervals: [0] });
+});

@@ -1,17 +1,21 @@
 import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
-import { useFocusEffect } from 'expo-router';
+import { useFocusEffect, useNavigation } from 'expo-router';
 import { useCallback, useRef, useState } from 'react';
 import type { StepTest } from '@/db/schemas';
 import { DeleteTestDialog } from './DeleteTestDialog';
 import { SwipeToDelete, type Swipe } from './SwipeToDelete';
 import { TestRow, TestRowSeparator } from './TestRow';
 
+/** The list stays mounted under Step entry, and lays out all its rows again for each saved step. */
+const INITIAL_ROW_COUNT = 30;
 const ROW_ACTIONS = [{ name: 'delete', label: 'Delete test' }];
 
 export function TestList({ tests }: { tests: readonly StepTest[] }) {
   const [swipe, setSwipe] = useState<Swipe | null>(null);
   const [testToDelete, setTestToDelete] = useState<StepTest | null>(null);
   const listRef = useRef<FlashListRef<StepTest>>(null);
+  const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
+  const navigation = useNavigation();
   const firstTestId = tests[0]?.id;
   const shownFirstTestIdRef = useRef(firstTestId);
 
@@ -52,7 +56,11 @@ export function TestList({ tests }: { tests: readonly StepTest[] }) {
     <>
       <FlashList
         ref={listRef}
-        data={tests}
+        data={tests.slice(0, rowCount)}
+        onEndReached={() => {
+          if (navigation.isFocused() && rowCount < tests.length) setRowCount(2 * rowCount);
+        }}
+        onEndReachedThreshold={1}
         keyExtractor={(test) => test.id}
         renderItem={renderRow}
         ItemSeparatorComponent={TestRowSeparator}
