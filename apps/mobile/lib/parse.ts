@@ -7,12 +7,17 @@ const METER_LIMIT_PATTERN = /^([<>≤≥]|lo$|hi$)/i;
 const SEPARATED_PACE_PATTERN = /^(\d{0,2})[:.](\d*)$/;
 const COMPACT_PACE_PATTERN = /^(\d{0,2}?)(\d{1,2})$/;
 
-/** Unifies full-width digits, the decimal comma and stray spaces. Spaces between digits stay. */
+/** Arabic and Persian number pads type these. Each block starts at a multiple of 16. */
+const ARABIC_INDIC_DIGITS = /[\u0660-\u0669\u06f0-\u06f9]/g;
+const DECIMAL_SEPARATORS = /[,\u066b]/g;
+
+/** Unifies regional digits, decimal separators and stray spaces. Spaces between digits stay. */
 function normalizeNumberText(text: string): string {
   return text
     .normalize('NFKC')
     .trim()
-    .replaceAll(',', '.')
+    .replaceAll(ARABIC_INDIC_DIGITS, (digit) => String(digit.charCodeAt(0) % 16))
+    .replaceAll(DECIMAL_SEPARATORS, '.')
     .replaceAll(/\s*([.:])\s*/g, '$1');
 }
 
