@@ -103,15 +103,19 @@ test('the keypad replaces the value of a filled field', async ({ app }) => {
   await app.expectFields({ Intensity: '175' });
 });
 
-test('a hardware keyboard replaces the value of a filled field', async ({ app, page }) => {
-  await app.launchOnNewStep(buildDraft(1));
-  await app.expectFields({ Intensity: '180' });
-  await app.getField('Intensity').tap();
-  await expect(app.getField('Intensity')).toBeFocused();
-  await page.keyboard.type('175');
+for (const gesture of ['tap', 'click'] as const) {
+  test(`after a ${gesture}, a hardware keyboard replaces a filled field's value`, async ({
+    app,
+    page,
+  }) => {
+    await app.launchOnNewStep(buildDraft(1));
+    await app.expectFields({ Intensity: '180' });
+    await app.getField('Intensity')[gesture]();
+    await page.keyboard.type('175');
 
-  await app.expectFields({ Intensity: '175' });
-});
+    await app.expectFields({ Intensity: '175' });
+  });
+}
 
 test('Backspace removes the last character', async ({ app }) => {
   await app.launchOnNewStep(buildDraft(0));

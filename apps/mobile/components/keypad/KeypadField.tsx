@@ -2,7 +2,7 @@ import { useEffect, useRef } from 'react';
 import { StyleSheet, TextInput, View, type TextInputKeyPressEvent } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import type { FieldName } from '@/lib/keypad/fields';
-import type { KeypadEvent } from '@/lib/keypad/keypadState';
+import type { KeypadEvent, TextSelection } from '@/lib/keypad/keypadState';
 import { colors, maxFontScales, radii, space, textVariants } from '@/theme';
 
 const FIELD_LABELS: Record<FieldName, string> = {
@@ -20,8 +20,8 @@ interface KeypadFieldProps {
   caption: string;
   error: string | undefined;
   isEditable: boolean;
-  isActive: boolean;
-  isTextSelected: boolean;
+  /** Undefined unless the field is the active one. */
+  selection: TextSelection | undefined;
   sendEvent: (event: KeypadEvent) => void;
   /** When set, Enter calls it and Tab leaves the fields. Otherwise both act as "Next". */
   onSubmit: (() => void) | undefined;
@@ -29,8 +29,8 @@ interface KeypadFieldProps {
 
 /** A metric tile whose whole area is a text input that never opens the system keyboard. */
 export function KeypadField(props: KeypadFieldProps) {
-  const { name, text, caption, error, isEditable, isActive, isTextSelected, sendEvent, onSubmit } =
-    props;
+  const { name, text, caption, error, isEditable, selection, sendEvent, onSubmit } = props;
+  const isActive = selection !== undefined;
   const inputRef = useRef<TextInput>(null);
 
   useEffect(() => {
@@ -54,10 +54,12 @@ export function KeypadField(props: KeypadFieldProps) {
         accessibilityHint={error ?? caption}
         value={text}
         readOnly={!isEditable}
-        selection={
-          isActive ? { start: isTextSelected ? 0 : text.length, end: text.length } : undefined
-        }
-        selectTextOnFocus={!isActive && text !== ''}
+        selection={selection}
+        onSelectionChange={({ nativeEvent }) => {
+          const isCollapsed = nativeEvent.selection.start === nativeEvent.selection.end;
+          if (isCollapsed && selection && selection.end > selection.start)
+            sendEvent({ type: 'selectionCollapsed' });
+        }}
         inputMode="none"
         autoComplete="off"
         autoCorrect={false}

@@ -6,6 +6,7 @@ import { formatIntensity } from '@/lib/format';
 import { FIELD_NAMES, getFieldQuantity, parseFields, type FieldTexts } from '@/lib/keypad/fields';
 import {
   findVisibleErrors,
+  getTextSelection,
   type FieldErrors,
   type KeypadConfig,
   type KeypadEvent,
@@ -75,8 +76,7 @@ export function KeypadPanel({
               caption={getFieldQuantity(config.entryUnit, name).unitLabel}
               error={errors[name]}
               isEditable={config.editableFields.includes(name)}
-              isActive={isActive}
-              isTextSelected={isActive && state.isTextSelected}
+              selection={isActive ? getTextSelection(state) : undefined}
               sendEvent={sendEvent}
               onSubmit={isActive && isAtEnd ? onSubmit : undefined}
             />

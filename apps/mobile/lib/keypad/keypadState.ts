@@ -27,6 +27,8 @@ export type KeypadEvent =
   | { type: 'focus'; field: FieldName }
   /** A hardware keyboard or a paste changed a field's text. */
   | { type: 'text'; field: FieldName; text: string }
+  /** A tap replaced the selection with a caret. */
+  | { type: 'selectionCollapsed' }
   | { type: 'validationFailed' };
 
 export type FieldErrors = Partial<Record<FieldName, string>>;
@@ -39,6 +41,21 @@ export function createKeypadState(texts: FieldTexts, activeField: FieldName): Ke
     hasAutoAdvanced: false,
     hasValidationFailed: false,
   };
+}
+
+export interface TextSelection {
+  start: number;
+  end: number;
+}
+
+/** The active field's whole text, or a caret at its end. */
+export function getTextSelection({
+  texts,
+  activeField,
+  isTextSelected,
+}: KeypadState): TextSelection {
+  const end = texts[activeField].length;
+  return { start: isTextSelected ? 0 : end, end };
 }
 
 function focusField(config: KeypadConfig, state: KeypadState, field: FieldName): KeypadState {
@@ -109,6 +126,9 @@ export function reduceKeypad(
       return state.hasAutoAdvanced
         ? { ...state, hasAutoAdvanced: false }
         : focusField(config, state, getFollowingField(config, activeField) ?? 'intensity');
+    case 'selectionCollapsed':
+      // A new state renders the field again, which applies its selection again.
+      return { ...state };
     case 'validationFailed':
       return showValidationErrors(config, state);
   }
