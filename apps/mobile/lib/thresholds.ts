@@ -14,8 +14,13 @@ export function isFound(result: ThresholdResult | undefined): result is FoundThr
   return result !== undefined && result.intensity !== null;
 }
 
+/** The results that exist, LT1 first. */
+export function listResults(results: TestResults): ThresholdResult[] {
+  return THRESHOLD_KINDS.flatMap((kind) => results[kind] ?? []);
+}
+
 export function listFoundThresholds(results: TestResults): FoundThreshold[] {
-  return THRESHOLD_KINDS.map((kind) => results[kind]).filter(isFound);
+  return listResults(results).filter(isFound);
 }
 
 /** Returns true when both thresholds exist and LT1 is not the easier one. */

@@ -3,7 +3,7 @@ import { StyleSheet, TextInput, View, type TextInputKeyPressEvent } from 'react-
 import { Text } from '@/components/ui/Text';
 import type { FieldName } from '@/lib/keypad/fields';
 import type { KeypadEvent, TextSelection } from '@/lib/keypad/keypadState';
-import { colors, maxFontScales, radii, space, textVariants } from '@/theme';
+import { colors, radii, space, textVariants } from '@/theme';
 
 const FIELD_LABELS: Record<FieldName, string> = {
   intensity: 'Intensity',
@@ -92,7 +92,7 @@ export function KeypadField(props: KeypadFieldProps) {
         >
           {FIELD_LABELS[name]}
         </Text>
-        <Text variant="small" color="muted" maxFontSizeMultiplier={maxFontScales.display}>
+        <Text variant="small" color="muted">
           {caption}
         </Text>
       </View>

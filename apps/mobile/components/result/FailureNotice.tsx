@@ -1,4 +1,4 @@
-import { openOverride, openTestDetails } from '@/components/shell/navigation';
+import { openTestDetails } from '@/components/shell/navigation';
 import type { Action } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import type { StepTest, ThresholdResult } from '@/db/schemas';
@@ -7,6 +7,7 @@ import { METHOD_LABELS } from '@/lib/labels';
 import { describeFailureCause } from '@/lib/result/failureMessages';
 import { listMethodOptions } from '@/lib/result/methodOptions';
 import { useLogActions } from '@/state/LogProvider';
+import { createManualEntryAction } from './manualEntryAction';
 
 /** Says why the chosen method has no answer, and offers every way to get one. */
 export function FailureNotice({ test, result }: { test: StepTest; result: ThresholdResult }) {
@@ -27,7 +28,7 @@ export function FailureNotice({ test, result }: { test: StepTest; result: Thresh
       onPress: () => openTestDetails(test.id, 'restingLactate'),
     });
   }
-  actions.push({ label: `Enter ${kind} manually`, onPress: () => openOverride(test.id, kind) });
+  actions.push(createManualEntryAction(test.id, kind));
 
   return (
     <Notice

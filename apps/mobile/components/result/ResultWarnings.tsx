@@ -6,6 +6,7 @@ import { formatLactate } from '@/lib/format';
 import type { FieldName } from '@/lib/keypad/fields';
 import { listQuestionableSteps } from '@/lib/steps/questionableSteps';
 import { areThresholdsReversed, isFound, mayUnderestimateLt2 } from '@/lib/thresholds';
+import { createManualEntryAction } from './manualEntryAction';
 
 interface ResultWarningsProps {
   test: StepTest;
@@ -52,11 +53,7 @@ export function ResultWarnings({ test, results, reopenTest }: ResultWarningsProp
           tone="warning"
           title={`No reading reached ${formatLactate(OBLA_LEVEL)}`}
           message="The test may have stopped before LT2, so a detected LT2 can be too low. Override it if you know it, or test again another day."
-          actions={
-            isFound(results.LT2)
-              ? [{ label: 'Enter LT2 manually', onPress: () => openOverride(test.id, 'LT2') }]
-              : undefined
-          }
+          actions={isFound(results.LT2) ? [createManualEntryAction(test.id, 'LT2')] : undefined}
         />
       )}
     </>

@@ -4,8 +4,9 @@ import { ActionPair } from '@/components/ui/ActionPair';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import { FontScaleCap } from '@/components/ui/Text';
-import { THRESHOLD_KINDS, type StepTest } from '@/db/schemas';
+import type { StepTest } from '@/db/schemas';
 import { describeTest } from '@/lib/labels';
+import { listResults } from '@/lib/thresholds';
 import { useLog, useLogActions } from '@/state/LogProvider';
 import { selectTestResults } from '@/state/selectors';
 import { space } from '@/theme';
@@ -20,7 +21,7 @@ import { useOutcomeScrolling } from './useOutcomeScrolling';
 export function TestResult({ test, reopenTest }: { test: StepTest; reopenTest: () => void }) {
   const results = useLog((log) => selectTestResults(log, test.id));
   const { pinReference } = useLogActions();
-  const resultList = THRESHOLD_KINDS.flatMap((kind) => results[kind] ?? []);
+  const resultList = listResults(results);
   const scrollViewRef = useOutcomeScrolling(test, results);
 
   function pinAndOpenZones() {

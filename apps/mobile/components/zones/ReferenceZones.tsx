@@ -1,5 +1,5 @@
 import { ZONE_SYSTEMS } from '@millimole/physiology';
-import { openOverride } from '@/components/shell/navigation';
+import { createManualEntryAction } from '@/components/result/manualEntryAction';
 import type { Action } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Segments } from '@/components/ui/Segments';
@@ -51,10 +51,9 @@ export function ReferenceZones({ test, completeTests }: ReferenceZonesProps) {
           title={table.error}
           message={ZONE_FAILURES[table.error].message}
           actions={[
-            ...ZONE_FAILURES[table.error].kinds.map((kind) => ({
-              label: `Enter ${kind} manually`,
-              onPress: () => openOverride(test.id, kind),
-            })),
+            ...ZONE_FAILURES[table.error].kinds.map((kind) =>
+              createManualEntryAction(test.id, kind),
+            ),
             ...offerLastUsableTest(),
           ]}
         />

@@ -1,4 +1,4 @@
-import { THRESHOLD_KINDS, type StepTest, type TestResults } from '@/db/schemas';
+import type { StepTest, TestResults } from '@/db/schemas';
 import { formatIntensity, formatLactate, formatQuantity, joinDetails } from '../format';
 import { METHOD_LABELS } from '../labels';
 import {
@@ -10,7 +10,7 @@ import {
   STEP_MINUTES,
   type Quantity,
 } from '../limits';
-import { formatAlternateIntensity } from '../thresholds';
+import { formatAlternateIntensity, listResults } from '../thresholds';
 import { getEntryUnit } from '../units';
 import type { ZoneRow } from '../zones/zoneTable';
 import { escapeText, formatTable } from './markdownSyntax';
@@ -59,7 +59,7 @@ export function formatStepTable(test: StepTest): string {
 export function formatThresholdTable(test: StepTest, results: TestResults): string {
   return formatTable(
     ['Threshold', INTENSITIES[test.unit].name, HEART_RATE.name, LACTATE.name, 'Method'],
-    THRESHOLD_KINDS.flatMap((kind) => results[kind] ?? []).map((result) => [
+    listResults(results).map((result) => [
       result.kind,
       result.error ?? formatIntensityCell(test, result.intensity),
       formatCell(HEART_RATE, result.heartRate),
